@@ -1,0 +1,1 @@
+export type Fetch = (request: Request, init?: RequestInit) => Promise<Response>;

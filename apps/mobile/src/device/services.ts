@@ -1,0 +1,31 @@
+import { createContext, useContext, type ComponentType } from "react";
+
+import type { Clock } from "./clock";
+import type { DateTimePickerProps } from "./dateTimePicker";
+import type { Fetch } from "./fetch";
+import type { Haptics } from "./haptics";
+import type { KeyValueStore, SecureStore } from "./storage";
+
+/** Everything that the app takes from the device. Each entry point supplies its own set. */
+export interface Services {
+  clock: Clock;
+  /** Returns a random UUID. */
+  createId(): string;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Base URL of the server that lists the institutions. */
+  directoryUrl: string;
+  fetch: Fetch;
+  haptics: Haptics;
+  keyValueStore: KeyValueStore;
+  secureStore: SecureStore;
+}
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const ServicesProvider = ServicesContext.Provider;
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error("useServices must be called inside ServicesProvider");
+  return services;
+}
