@@ -1,0 +1,13 @@
+export type SqlValue = string | number | null;
+
+/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface Database {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: SqlValue[]): Promise<{ lastInsertRowId: number }>;
+  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  withTransactionAsync(task: () => Promise<void>): Promise<void>;
+}
+
+export interface DatabaseService {
+  open(): Promise<Database>;
+}
