@@ -1,0 +1,5 @@
+pub mod current_user;
+pub mod passwords;
+pub mod routes;
+pub mod throttle;
+pub mod tokens;

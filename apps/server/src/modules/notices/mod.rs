@@ -1,0 +1,4 @@
+pub mod hub;
+pub mod models;
+pub mod repository;
+pub mod routes;
