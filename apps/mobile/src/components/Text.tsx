@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
+
+import { type ForegroundColor, resolveForeground } from "@/theme/palette";
+import { useTheme } from "@/theme/ThemeProvider";
+import { type TextVariant, typography } from "@/theme/tokens";
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  align?: "left" | "center" | "right";
+}
+
+const baseStyle: TextStyle = { flexShrink: 1, fontVariant: ["tabular-nums"] };
+
+export function Text({
+  variant = "body",
+  color = "default",
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[
+        baseStyle,
+        typography[variant],
+        { color: resolveForeground(theme, color), textAlign: align },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
+
+import { confirmDiscard } from "./confirm";
+
+interface UnsavedChangesGuard {
+  /** Disables the guard. Call it before navigating away after a save or a deletion. */
+  allowLeave: () => void;
+}
+
+/** Asks before the screen is removed by the back button, the back gesture or a navigation call. */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+  const navigation = useNavigation();
+  const isLeaveAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (isLeaveAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return {
+    allowLeave: () => {
+      isLeaveAllowed.current = true;
+    },
+  };
+}
