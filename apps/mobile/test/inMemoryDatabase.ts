@@ -3,7 +3,7 @@ import type { Database as SqlJsDatabase, InitSqlJsStatic } from "sql.js";
 import type { Database, DatabaseService, SqlValue } from "@/device/database";
 
 // The asm.js build loads no .wasm file, so it runs under every Jest preset.
-const initSqlJs: InitSqlJsStatic = require("sql.js/dist/sql-asm.js");
+const initSqlJs: InitSqlJsStatic = require("sql.js/dist/sql-asm-memory-growth.js");
 
 function wrapConnection(connection: SqlJsDatabase): Database {
   return {

@@ -4,7 +4,7 @@ import type { NetworkService } from "@/device/network";
 
 /** A captive portal answers with status 200 too, but with an HTML page. */
 async function isHealthyResponse(response: Response): Promise<boolean> {
-  return response.ok && !response.headers.get("content-type")?.includes("text/html");
+  return response.ok && response.headers.get("content-type") === "application/json";
 }
 
 export const netInfoNetwork: NetworkService = {

@@ -1,0 +1,22 @@
+import { confirmAction } from "@/components/confirm";
+import { getSignOutMessage } from "@/modules/sync/model/syncMessages";
+import { useAccountStorage } from "@/sync/useAccountStorage";
+
+/**
+ * Returns a function that asks before signing out, warning about unsent writes, and then erases
+ * the cache. It resolves with whether to sign out. Unsent writes and drafts are kept.
+ */
+export function usePrepareSignOut(): () => Promise<boolean> {
+  const { cache, queue } = useAccountStorage();
+  return async () => {
+    const unsentCount = queue.writes.length;
+    const isConfirmed = await confirmAction({
+      title: unsentCount > 0 ? "Sign out with unsent changes?" : "Sign out?",
+      message: getSignOutMessage(unsentCount),
+      confirmLabel: "Sign out",
+      destructive: true,
+    });
+    if (isConfirmed) await cache.erase();
+    return isConfirmed;
+  };
+}

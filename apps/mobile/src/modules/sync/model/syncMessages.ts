@@ -1,0 +1,56 @@
+import { findPrerequisites, type PendingWrite } from "@/sync/pendingWrite";
+import { CONFLICT_TITLE, MAX_ATTEMPTS } from "@/sync/retryPolicy";
+import { formatTime } from "@/time/format";
+
+export function formatChangeCount(count: number): string {
+  return count === 1 ? "1 change" : `${count} changes`;
+}
+
+/** Returns the banner's text, or null when there is nothing to report. */
+export function getBannerMessage(
+  writes: PendingWrite[],
+  isOnline: boolean,
+  lastSyncText: string | null,
+): string | null {
+  if (!isOnline) {
+    const unsentText = writes.length > 0 && `${writes.length} unsent`;
+    return ["You're offline", unsentText, lastSyncText && `Synced ${lastSyncText}`]
+      .filter(Boolean)
+      .join(" · ");
+  }
+  const failedWrites = writes.filter((write) => write.status === "failed");
+  if (failedWrites.some((write) => write.error?.kind === "conflict")) {
+    return `${CONFLICT_TITLE} Tap to review.`;
+  }
+  if (failedWrites.length > 0) return `${formatChangeCount(failedWrites.length)} not synced`;
+  // A first attempt usually ends within a moment, and a banner for it would only flicker.
+  const isDelayed = writes.some((write) => write.attempts > 0);
+  return isDelayed ? `${formatChangeCount(writes.length)} waiting to sync` : null;
+}
+
+/** Says why `write` has not reached the server and what happens next. */
+export function describeWriteStatus(
+  write: PendingWrite,
+  writes: PendingWrite[],
+  { isOnline, timeZone }: { isOnline: boolean; timeZone: string },
+): string {
+  const { status, error, attempts } = write;
+  if (status === "sending") return "Sending…";
+  if (status === "failed" && error) {
+    if (error.kind === "conflict") return `${CONFLICT_TITLE} Review it to choose what to keep.`;
+    if (attempts >= MAX_ATTEMPTS) return `Stopped after ${attempts} tries. ${error.title}`;
+    return [...new Set([error.title, ...Object.values(error.fieldErrors)])].join(" ");
+  }
+  const [prerequisite] = findPrerequisites(write, writes);
+  if (prerequisite) return `Will be sent after “${prerequisite.description.title}”.`;
+  if (!isOnline) return "Will be sent when you're back online.";
+  if (!error || write.nextAttemptAt === 0) return "Will be sent in a moment.";
+  const nextAttemptTime = formatTime(new Date(write.nextAttemptAt), timeZone);
+  return `The server didn't take it yet. Next try at ${nextAttemptTime}.`;
+}
+
+export function getSignOutMessage(unsentCount: number): string {
+  if (unsentCount === 0) return "You'll need a connection and your password to sign in again.";
+  const subject = unsentCount === 1 ? "1 change hasn't" : `${unsentCount} changes haven't`;
+  return `${subject} reached the server. Unsent changes stay on this phone, and nobody else sees them until you sign in here again.`;
+}
