@@ -17,7 +17,8 @@ interface ChipProps {
   disabled?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
-  role?: "button" | "radio" | "checkbox";
+  /** The accessibility role. A radio or a checkbox also reports `selected`. */
+  kind?: "button" | "radio" | "checkbox";
   accessibilityLabel?: string;
 }
 
@@ -28,7 +29,7 @@ export function Chip({
   disabled,
   icon,
   trailingIcon,
-  role = "button",
+  kind = "button",
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -39,9 +40,9 @@ export function Chip({
     : { fill: colors.surface, text: colors.text };
   return (
     <Touchable
-      role={role}
+      role={kind}
       aria-label={accessibilityLabel ?? label}
-      aria-checked={role === "button" ? undefined : selected}
+      aria-checked={kind === "button" ? undefined : selected}
       disabled={disabled}
       feedback="scale"
       onPress={() => {

@@ -45,7 +45,7 @@ export function ConfirmDialog({
               icon={destructive ? "warning-outline" : "help"}
               tint={destructive ? "danger" : "primary"}
             />
-            <Text role="heading" variant="heading" align="center">
+            <Text role="heading" aria-level={2} variant="heading" align="center">
               {title}
             </Text>
             <Text color="secondary" align="center">

@@ -29,7 +29,7 @@ export function EmptyState({
     <Column gap="lg" align="center" style={styles.container}>
       <IconBox icon={icon} tint={tone} size={68} round />
       <Column gap="xs" style={styles.text}>
-        <Text role="heading" variant="section" align="center">
+        <Text role="heading" aria-level={2} variant="section" align="center">
           {title}
         </Text>
         {message ? (

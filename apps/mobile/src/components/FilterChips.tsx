@@ -24,7 +24,7 @@ export function FilterChips<const Value>({
         {options.map((option) => (
           <Chip
             key={String(option.value)}
-            role="radio"
+            kind="radio"
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { sizes, spacing } from "@/theme/tokens";
+import { sizes } from "@/theme/tokens";
 
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
@@ -40,6 +40,7 @@ export function ScreenHeader({
   const titleText = title ? (
     <Text
       role="heading"
+      aria-level={1}
       variant={isTab ? "title" : "heading"}
       color={accentTitle ? "primary" : "default"}
       align={align}

@@ -17,7 +17,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   return (
     <Row gap="md" style={styles.header}>
-      <Text role="heading" variant="section" style={styles.title}>
+      <Text role="heading" aria-level={2} variant="section" style={styles.title}>
         {title}
       </Text>
       {detail ? (

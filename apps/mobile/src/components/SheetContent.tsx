@@ -53,7 +53,13 @@ export function SheetContent({
       >
         <Row align="flex-start" style={styles.header}>
           <Column flex gap="xxs" style={styles.titles}>
-            <Text role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.5}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.5}
+            >
               {title}
             </Text>
             {subtitle ? (

@@ -18,7 +18,7 @@ export function ChoiceField<const Value>({
         {options.map((option) => (
           <Chip
             key={String(option.value)}
-            role="radio"
+            kind="radio"
             label={option.label}
             selected={option.value === value}
             disabled={field.disabled}
