@@ -29,8 +29,7 @@ async function readResponse(response: Response): Promise<Response> {
 export async function sendRequest(fetch: Fetch, request: Request): Promise<Response> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
-  // React Native's Request has no signal unless the caller passed one.
-  const signal = AbortSignal.any([timeout.signal, request.signal].filter(Boolean));
+  const signal = AbortSignal.any([timeout.signal, request.signal]);
   try {
     return await readResponse(await fetch(request, { signal }));
   } catch (error) {

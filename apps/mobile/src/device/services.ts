@@ -1,9 +1,11 @@
 import { createContext, useContext, type ComponentType } from "react";
 
 import type { Clock } from "./clock";
+import type { DatabaseService } from "./database";
 import type { DateTimePickerProps } from "./dateTimePicker";
 import type { Fetch } from "./fetch";
 import type { Haptics } from "./haptics";
+import type { NetworkService } from "./network";
 import type { KeyValueStore, SecureStore } from "./storage";
 
 /** Everything that the app takes from the device. Each entry point supplies its own set. */
@@ -11,12 +13,14 @@ export interface Services {
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;
+  database: DatabaseService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Base URL of the server that lists the institutions. */
   directoryUrl: string;
   fetch: Fetch;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
+  network: NetworkService;
   secureStore: SecureStore;
 }
 

@@ -1,0 +1,1 @@
+export { InstitutionPickerScreen as default } from "@/modules/tenants/screens/InstitutionPickerScreen";

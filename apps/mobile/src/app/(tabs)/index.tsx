@@ -1,0 +1,1 @@
+export { HomeHeader as default } from "@/modules/navigation/components/HomeHeader";

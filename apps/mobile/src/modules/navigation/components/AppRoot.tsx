@@ -1,0 +1,66 @@
+import { ExpoRoot } from "expo-router";
+import { memo, useState, type ComponentProps, type ReactElement } from "react";
+
+import { AccountContext } from "@/api/account";
+import { QueryProvider } from "@/api/QueryProvider";
+import { StoresProvider, useSessionStore } from "@/api/stores";
+import { UiProvider } from "@/components/UiProvider";
+import { ServicesProvider, type Services } from "@/device/services";
+import { AppearanceProvider } from "@/modules/appearance/components/AppearanceProvider";
+import { useAppFonts } from "@/theme/fonts";
+
+import { SignedInProviders } from "./SignedInProviders";
+
+interface RouterProps {
+  routes: ComponentProps<typeof ExpoRoot>["context"];
+  /** Replaces the URL that the app was launched with. */
+  initialUrl?: string;
+}
+
+// Memoised because ExpoRoot rebuilds its route tree on every render.
+const Router = memo(function Router({ routes, initialUrl }: RouterProps): ReactElement {
+  return (
+    <UiProvider>
+      <ExpoRoot context={routes} location={initialUrl} />
+    </UiProvider>
+  );
+});
+
+/** Remounts the query cache and every screen when the account changes, so that none is shared. */
+function AccountBoundary({ routes, initialUrl }: RouterProps): ReactElement {
+  const account = useSessionStore((state) => state.account);
+  // The launch URL applies only until the first sign-in or sign-out.
+  const [launchAccountKey] = useState(account?.key);
+  const [hasAccountChanged, setHasAccountChanged] = useState(false);
+  if (!hasAccountChanged && account?.key !== launchAccountKey) setHasAccountChanged(true);
+
+  const router = <Router routes={routes} initialUrl={hasAccountChanged ? "/" : initialUrl} />;
+  return (
+    <AccountContext key={account?.key} value={account}>
+      <QueryProvider>
+        {account ? <SignedInProviders>{router}</SignedInProviders> : router}
+      </QueryProvider>
+    </AccountContext>
+  );
+}
+
+function StartupGate(props: RouterProps): ReactElement | null {
+  const areFontsReady = useAppFonts();
+  const isSessionRestored = useSessionStore((state) => state.isRestored);
+  return areFontsReady && isSessionRestored ? <AccountBoundary {...props} /> : null;
+}
+
+export function AppRoot({
+  services,
+  ...props
+}: RouterProps & { services: Services }): ReactElement {
+  return (
+    <ServicesProvider value={services}>
+      <StoresProvider>
+        <AppearanceProvider>
+          <StartupGate {...props} />
+        </AppearanceProvider>
+      </StoresProvider>
+    </ServicesProvider>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+
+import { useCurrentUser } from "@/api/account";
+import { Screen } from "@/components/Screen";
+import { formatLongDate } from "@/time/format";
+import { useNow } from "@/time/hooks";
+
+import { formatGreeting } from "../model/greeting";
+import { ProfileButton } from "./ProfileButton";
+
+export function HomeHeader(): ReactElement {
+  const { name } = useCurrentUser();
+  const { date, time } = useNow();
+  return (
+    <Screen
+      variant="tab"
+      accentTitle
+      eyebrow={formatLongDate(date)}
+      title={formatGreeting(name, time)}
+      actions={<ProfileButton />}
+    >
+      {null}
+    </Screen>
+  );
+}

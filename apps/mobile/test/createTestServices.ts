@@ -1,0 +1,63 @@
+import { randomUUID } from "node:crypto";
+
+import type { Clock } from "@/device/clock";
+import type { Services } from "@/device/services";
+import type { KeyValueStore, SecureStore } from "@/device/storage";
+
+import { FakeDateTimePicker } from "./FakeDateTimePicker";
+import { createFakeNetwork } from "./fakeNetwork";
+import type { FakeServer } from "./fakeServer";
+import { createInMemoryDatabase } from "./inMemoryDatabase";
+
+/** Monday 09:30 in Asia/Kolkata, and still Sunday on the device. */
+export const TEST_INSTANT = "2027-01-11T04:00:00Z";
+
+export interface FakeClock extends Clock {
+  set(instant: Date | string): void;
+}
+
+function createFakeClock(): FakeClock {
+  let timestamp = Date.parse(TEST_INSTANT);
+  return {
+    now: () => new Date(timestamp),
+    set(instant) {
+      timestamp = new Date(instant).getTime();
+    },
+  };
+}
+
+function createInMemoryKeyValueStore(): KeyValueStore {
+  const values = new Map<string, string>();
+  return {
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => void values.set(key, value),
+    removeItem: (key) => void values.delete(key),
+  };
+}
+
+function createInMemorySecureStore(): SecureStore {
+  const store = createInMemoryKeyValueStore();
+  return {
+    getItem: async (key) => store.getItem(key),
+    setItem: async (key, value) => store.setItem(key, value),
+    removeItem: async (key) => store.removeItem(key),
+  };
+}
+
+/** The return type is inferred, so that tests can reach the controls of each fake. */
+export function createTestServices(server: FakeServer) {
+  return {
+    clock: createFakeClock(),
+    createId: (): string => randomUUID(),
+    database: createInMemoryDatabase(),
+    DateTimePicker: FakeDateTimePicker,
+    directoryUrl: "https://directory.example",
+    fetch: server.fetch,
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
+    keyValueStore: createInMemoryKeyValueStore(),
+    network: createFakeNetwork(),
+    secureStore: createInMemorySecureStore(),
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;

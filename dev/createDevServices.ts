@@ -1,0 +1,44 @@
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+import { Platform } from "react-native";
+
+import { systemClock } from "@/device/adapters/clock";
+import { sqliteDatabase } from "@/device/adapters/database";
+import { systemFetch } from "@/device/adapters/fetch";
+import { deviceHaptics } from "@/device/adapters/haptics";
+import { NativeDateTimePicker } from "@/device/adapters/NativeDateTimePicker";
+import { netInfoNetwork } from "@/device/adapters/network";
+import { deviceSecureStore } from "@/device/adapters/secureStore";
+import type { Services } from "@/device/services";
+
+import { BrowserDateTimePicker } from "./fakes/BrowserDateTimePicker";
+import { browserSecureStore } from "./fakes/secureStore";
+
+const DIRECTORY_PORT = 4000;
+const isBrowser = Platform.OS === "web";
+
+/** Browser tests set `dev.directoryUrl`, and `npm run dev` sets the environment variable. */
+function getDirectoryUrl(): string {
+  const metroHost = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(":")[0];
+  return (
+    localStorage.getItem("dev.directoryUrl") ??
+    process.env.EXPO_PUBLIC_DIRECTORY_URL ??
+    `http://${metroHost}:${DIRECTORY_PORT}`
+  );
+}
+
+/** The real adapters, with a fake wherever Expo Go or the browser lacks the native module. */
+export function createDevServices(): Services {
+  return {
+    clock: systemClock,
+    createId: randomUUID,
+    database: sqliteDatabase,
+    DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
+    directoryUrl: getDirectoryUrl(),
+    fetch: systemFetch,
+    haptics: deviceHaptics,
+    keyValueStore: localStorage,
+    network: netInfoNetwork,
+    secureStore: isBrowser ? browserSecureStore : deviceSecureStore,
+  };
+}
