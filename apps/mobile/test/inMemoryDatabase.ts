@@ -2,8 +2,8 @@ import type { Database as SqlJsDatabase, InitSqlJsStatic } from "sql.js";
 
 import type { Database, DatabaseService, SqlValue } from "@/device/database";
 
-// The asm.js build loads no .wasm file, so it runs under every Jest preset.
-const initSqlJs: InitSqlJsStatic = require("sql.js/dist/sql-asm-memory-growth.js");
+// This build embeds its WebAssembly and loads no file, so it runs under every Jest preset.
+const initSqlJs: InitSqlJsStatic = require("sql.js/dist/sql-wasm-inline.js");
 
 function wrapConnection(connection: SqlJsDatabase): Database {
   return {

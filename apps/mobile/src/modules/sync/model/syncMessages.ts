@@ -37,7 +37,8 @@ export function describeWriteStatus(
   const { status, error, attempts } = write;
   if (status === "sending") return "Sending…";
   if (status === "failed" && error) {
-    if (error.kind === "conflict") return `${CONFLICT_TITLE} Review it to choose what to keep.`;
+    if (error.kind === "conflict" && write.description.review)
+      return `${CONFLICT_TITLE} Review it to choose what to keep.`;
     if (attempts >= MAX_ATTEMPTS) return `Stopped after ${attempts} tries. ${error.title}`;
     return [...new Set([error.title, ...Object.values(error.fieldErrors)])].join(" ");
   }
