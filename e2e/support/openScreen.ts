@@ -49,7 +49,9 @@ export async function openScreen(page: Page, screen: Screen, state: ScreenState)
   const waitForRender = async (): Promise<void> => {
     await expect(page.locator("#root")).toContainText(/\S/);
     await captureStableFrame(page);
-    if (state !== "loading") await waitForApiRequests();
+    if (state === "loading") return;
+    await expect(page.getByRole("progressbar", { name: "Loading", exact: true })).toHaveCount(0);
+    await waitForApiRequests();
   };
 
   // Installed before sign-in, so that no real response reaches the app's cache.

@@ -3,10 +3,7 @@ import type { Person, Tenant } from "@semestra/dev/demo/accounts";
 
 /** Picks `tenant` on the institution picker. */
 export async function chooseInstitution(page: Page, tenant: Tenant): Promise<void> {
-  await page
-    .getByLabel(/search/i)
-    .first()
-    .fill(tenant.code);
+  await page.getByRole("searchbox", { name: "Search by name or code" }).fill(tenant.code);
   await page.getByRole("button", { name: tenant.name }).click();
 }
 
