@@ -1,5 +1,4 @@
 import { ApiError, type ErrorCode } from "@/api/ApiError";
-import type { Problem } from "@/api/schema";
 import type { Database } from "@/device/database";
 import { migrateDatabase } from "@/sync/migrations";
 import type { WriteTransport } from "@/sync/sendWrite";
@@ -33,8 +32,14 @@ export function openQueue(
   });
 }
 
-export function createProblemError(status: number, code: ErrorCode, title = "Refused."): ApiError {
-  return new ApiError({ kind: "problem", status, problem: { code, title } as Problem });
+export function createProblemError(
+  status: number,
+  code: ErrorCode,
+  title = "Refused.",
+  fieldErrors: Record<string, string> = {},
+): ApiError {
+  const problem = { status, code, title, detail: title, fieldErrors };
+  return new ApiError({ kind: "problem", status, problem });
 }
 
 export function createNetworkError(): ApiError {
@@ -81,4 +86,22 @@ export function buildDeleteWrite(id: string, baseUpdatedAt = "v0"): WriteDescrip
     fields: [],
     invalidates: [["/sections"]],
   };
+}
+
+/** Opens a queue over a mock transport that accepts every write, and enables fake timers. */
+export async function setUpQueue({ isOnline }: { isOnline: boolean }) {
+  const database = await openMigratedDatabase();
+  jest.useFakeTimers();
+  const sendRequest = jest.fn().mockResolvedValue({ updatedAt: "v1" });
+  const photos = { upload: jest.fn(), deleteFile: jest.fn() };
+  const transport = { sendRequest, photos };
+  const queue = await openQueue(database, transport);
+  await queue.setOnline(isOnline);
+  const getSentBodies = () => sendRequest.mock.calls.map(([request]) => request.body);
+  return { database, transport, queue, sendRequest, photos, getSentBodies };
+}
+
+export async function reconnect(queue: WriteQueue): Promise<void> {
+  await queue.setOnline(true);
+  await queue.flush();
 }

@@ -2,14 +2,13 @@ import { useQueryClient } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 
 import { useAccount } from "@/api/account";
-import { ErrorState } from "@/components/ErrorState";
-import { Screen } from "@/components/Screen";
 import { useServices } from "@/device/services";
 import {
   type AccountStorage,
   closeAccountStorage,
   openAccountStorage,
 } from "@/sync/openAccountStorage";
+import { StorageErrorScreen } from "@/sync/StorageErrorScreen";
 import { AccountStorageContext } from "@/sync/useAccountStorage";
 import { useReachability } from "@/sync/useReachability";
 import type { PhotoTransport } from "@/sync/write";
@@ -44,17 +43,7 @@ export function SyncProvider({ photoTransport, children }: SyncProviderProps): R
 
   useReachability(tenant.apiBaseUrl, storage?.queue);
 
-  if (hasFailed) {
-    return (
-      <Screen variant="bare">
-        <ErrorState
-          title="Couldn't open your saved data"
-          message="Check that this phone has free space and the latest version of Semestra."
-          onRetry={() => setHasFailed(false)}
-        />
-      </Screen>
-    );
-  }
+  if (hasFailed) return <StorageErrorScreen onRetry={() => setHasFailed(false)} />;
   if (!storage) return null;
   return <AccountStorageContext value={storage}>{children}</AccountStorageContext>;
 }
