@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
+/** The subset of expo-sqlite that the app uses. Statements run in the order of their calls. */
 export interface Database {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, params: SqlValue[]): Promise<{ lastInsertRowId: number }>;
