@@ -40,6 +40,7 @@ function createClosedError(): ApiError {
       code: "unauthenticated",
       title: "Sign in to continue.",
       detail: "The request was not sent because its session is closed.",
+      fieldErrors: {},
     },
   });
 }

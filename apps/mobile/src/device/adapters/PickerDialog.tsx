@@ -21,7 +21,7 @@ export function PickerDialog(props: PickerDialogProps): ReactElement {
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>
           {children}

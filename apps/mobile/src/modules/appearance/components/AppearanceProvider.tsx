@@ -1,11 +1,13 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from "react";
+import { Appearance as NativeAppearance } from "react-native";
 
 import { useServices } from "@/device/services";
 import { ThemeProvider, type Appearance } from "@/theme/ThemeProvider";
@@ -39,6 +41,11 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
     }),
     [appearance, keyValueStore],
   );
+
+  // The keyboard, the system pickers and other native views follow this override.
+  useEffect(() => {
+    NativeAppearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
 
   return (
     <AppearanceContext value={setting}>

@@ -65,6 +65,7 @@ export function ForgotPasswordScreen(): ReactElement {
       errorMessage={errors.root?.message}
     >
       <Callout
+        tone="primary"
         icon="mail-outline"
         message="We'll email you a code that lets you choose a new password."
       />

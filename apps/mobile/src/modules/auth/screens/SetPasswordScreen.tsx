@@ -58,12 +58,14 @@ export function SetPasswordScreen(): ReactElement {
     >
       {source === "reset" ? (
         <Callout
+          tone="primary"
           icon="mail-outline"
           title="Check your email"
           message={`If ${email} has an account, a code is on its way. It works for one hour.`}
         />
       ) : (
         <Callout
+          tone="primary"
           icon="key-outline"
           message="Enter the code from your administrator or your email, then choose a password that only you know."
         />

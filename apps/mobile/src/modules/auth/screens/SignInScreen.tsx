@@ -62,7 +62,7 @@ export function SignInScreen(): ReactElement {
     <Screen variant="bare">
       <Column gap="lg" style={{ paddingTop: spacing.xxl }}>
         <BrandMark />
-        <Text variant="display" color="primary" role="heading">
+        <Text variant="display" color="primary" role="heading" aria-level={1}>
           Welcome back
         </Text>
       </Column>

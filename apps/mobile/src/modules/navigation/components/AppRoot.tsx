@@ -1,9 +1,11 @@
 import { ExpoRoot } from "expo-router";
-import { memo, useState, type ComponentProps, type ReactElement } from "react";
+import { memo, useEffect, useState, type ComponentProps, type ReactElement } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { AccountContext } from "@/api/account";
 import { QueryProvider } from "@/api/QueryProvider";
 import { StoresProvider, useSessionStore } from "@/api/stores";
+import { settleConfirmation } from "@/components/confirm";
 import { UiProvider } from "@/components/UiProvider";
 import { ServicesProvider, type Services } from "@/device/services";
 import { AppearanceProvider } from "@/modules/appearance/components/AppearanceProvider";
@@ -19,6 +21,9 @@ interface RouterProps {
 
 // Memoised because ExpoRoot rebuilds its route tree on every render.
 const Router = memo(function Router({ routes, initialUrl }: RouterProps): ReactElement {
+  // The dialog's state is global, and must not outlive the account whose data it names.
+  useEffect(() => () => settleConfirmation(false), []);
+
   return (
     <UiProvider>
       <ExpoRoot context={routes} location={initialUrl} />
@@ -58,7 +63,9 @@ export function AppRoot({
     <ServicesProvider value={services}>
       <StoresProvider>
         <AppearanceProvider>
-          <StartupGate {...props} />
+          <SafeAreaProvider>
+            <StartupGate {...props} />
+          </SafeAreaProvider>
         </AppearanceProvider>
       </StoresProvider>
     </ServicesProvider>

@@ -4,10 +4,10 @@ import { renderApp } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 test.each([
-  [student, "Scan to board"],
-  [faculty, "Mark attendance"],
-  [admin, "Create"],
-])("the round button of role $role is its main action", async (user, label) => {
+  { user: student, label: "Scan to board" },
+  { user: faculty, label: "Mark attendance" },
+  { user: admin, label: "Create" },
+])("the round button of role $user.role is $label", async ({ user, label }) => {
   await renderApp({ user });
 
   expect(await screen.findByRole("button", { name: label })).toBeOnTheScreen();

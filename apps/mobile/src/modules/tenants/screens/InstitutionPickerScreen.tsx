@@ -22,7 +22,7 @@ function Introduction(): ReactElement {
     <Column gap="lg" style={{ paddingTop: spacing.xxl }}>
       <BrandMark />
       <Column gap="xs">
-        <Text variant="display" color="primary" role="heading">
+        <Text variant="display" color="primary" role="heading" aria-level={1}>
           Find your institution
         </Text>
         <Text color="secondary">Your classes, attendance and assignments, all in one place.</Text>
@@ -47,7 +47,7 @@ export function InstitutionPickerScreen(): ReactElement {
     <ListScreen
       variant={previousTenant ? "stack" : "bare"}
       title="Change institution"
-      toolbar={
+      listHeader={
         <Column gap="lg">
           {!previousTenant && <Introduction />}
           <SearchField label="Search by name or code" value={search} onChangeText={setSearch} />
