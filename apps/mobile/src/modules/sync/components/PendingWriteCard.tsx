@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -68,30 +69,36 @@ export function PendingWriteCard({
         </Column>
       </Row>
       <EnteredValues write={write} />
-      <Text
-        variant={isFailed ? "captionStrong" : "caption"}
-        color={isFailed ? "danger" : "secondary"}
-      >
-        {describeWriteStatus(write, writes, { isOnline, timeZone: now.timeZone })}
-      </Text>
       <Row gap="sm" justify="flex-end" wrap>
-        <Button
-          label="Discard"
-          accessibilityLabel={`Discard: ${title}`}
-          variant="dangerSoft"
-          size="small"
-          disabled={isSending}
-          onPress={onDiscard}
-        />
-        {mainAction && (
+        <Text
+          style={styles.status}
+          variant={isFailed ? "captionStrong" : "caption"}
+          color={isFailed ? "danger" : "secondary"}
+        >
+          {describeWriteStatus(write, writes, { isOnline, timeZone: now.timeZone })}
+        </Text>
+        <Row gap="sm">
           <Button
-            {...mainAction}
-            accessibilityLabel={`${mainAction.label}: ${title}`}
+            label="Discard"
+            accessibilityLabel={`Discard: ${title}`}
+            variant="dangerSoft"
             size="small"
-            loading={isSending}
+            disabled={isSending}
+            onPress={onDiscard}
           />
-        )}
+          {mainAction && (
+            <Button
+              {...mainAction}
+              accessibilityLabel={`${mainAction.label}: ${title}`}
+              size="small"
+              loading={isSending}
+            />
+          )}
+        </Row>
       </Row>
     </Card>
   );
 }
+
+// The buttons sit beside the status where both fit, and wrap below it elsewhere.
+const styles = StyleSheet.create({ status: { flexGrow: 1, flexBasis: 200 } });

@@ -47,11 +47,11 @@ export function describeWriteStatus(
   if (!isOnline) return "Will be sent when you're back online.";
   if (!error || write.nextAttemptAt === 0) return "Will be sent in a moment.";
   const nextAttemptTime = formatTime(new Date(write.nextAttemptAt), timeZone);
-  return `The server didn't take it yet. Next try at ${nextAttemptTime}.`;
+  return `Couldn't be sent yet. Next try at ${nextAttemptTime}.`;
 }
 
 export function getSignOutMessage(unsentCount: number): string {
   if (unsentCount === 0) return "You'll need a connection and your password to sign in again.";
   const subject = unsentCount === 1 ? "1 change hasn't" : `${unsentCount} changes haven't`;
-  return `${subject} reached the server. Unsent changes stay on this phone, and nobody else sees them until you sign in here again.`;
+  return `${subject} reached the server. Unsent changes stay on this phone and are sent only when you sign in here again.`;
 }
