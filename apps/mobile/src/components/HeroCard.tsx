@@ -31,5 +31,5 @@ export function HeroCard({ children, style }: HeroCardProps): ReactElement {
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   shadow: { borderRadius: radii.xl, backgroundColor: colors.heroStart, boxShadow: shadows.hero },
-  card: { borderRadius: radii.xl, padding: spacing.lg, gap: spacing.sm },
+  card: { borderRadius: radii.xl, padding: spacing.lg, gap: spacing.md },
 }));

@@ -45,7 +45,8 @@ const useStyles = makeStyles(({ colors }) => ({
   container: {
     alignSelf: "center",
     justifyContent: "center",
-    maxWidth: "92%",
+    maxWidth: "100%",
+    paddingHorizontal: spacing.xs,
     minHeight: sizes.touchTarget,
   },
   pill: {
@@ -53,7 +54,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: "center",
     gap: spacing.sm,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.xl,
     backgroundColor: colors.inverseSurface,
   },

@@ -1,7 +1,16 @@
 import { type BottomSheetBackdropProps, BottomSheetModal } from "@gorhom/bottom-sheet";
-import { type ReactElement, useCallback, useEffect, useId, useRef } from "react";
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import { Keyboard, useWindowDimensions } from "react-native";
 import { Easing } from "react-native-reanimated";
+import { createStore, type StoreApi, useStore } from "zustand";
 
 import { sizes } from "@/theme/tokens";
 
@@ -53,6 +62,14 @@ function PresentedSheet({
   }, [hasUnsavedChanges, onClose]);
   useBackHandler(requestClose);
 
+  // The portal receives new children one render late, which makes a controlled input drop typed
+  // characters. A store that is written in a layout effect delivers them before the next event.
+  const contentElement = (
+    <SheetContent {...content} sheetId={sheetId} onRequestClose={requestClose} />
+  );
+  const [contentStore] = useState(() => createStore<ReactElement>(() => contentElement));
+  useLayoutEffect(() => contentStore.setState(contentElement, true));
+
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <SheetBackdrop {...props} sheetId={sheetId} onPress={requestClose} />
@@ -66,6 +83,8 @@ function PresentedSheet({
       stackBehavior="push"
       animationConfigs={ANIMATION}
       enablePanDownToClose={!hasUnsavedChanges}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableContentPanningGesture={false}
       // `onDismiss` also fires after the exit animation, when the caller may have opened another sheet.
       onDismiss={() => isSheetOpen(sheetId) && onClose()}
@@ -78,7 +97,11 @@ function PresentedSheet({
       accessibilityLabel={null}
       style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
     >
-      <SheetContent {...content} sheetId={sheetId} onRequestClose={requestClose} />
+      <StoredElement store={contentStore} />
     </BottomSheetModal>
   );
+}
+
+function StoredElement({ store }: { store: StoreApi<ReactElement> }): ReactElement {
+  return useStore(store);
 }

@@ -15,7 +15,9 @@ interface TextProps extends NativeTextProps {
   align?: "left" | "center" | "right";
 }
 
-const baseStyle: TextStyle = { flexShrink: 1, fontVariant: ["tabular-nums"] };
+const baseStyle: TextStyle = { flexShrink: 1 };
+// Inter's tabular set also widens hyphens, so running text keeps proportional figures.
+const tabularStyle: TextStyle = { fontVariant: ["tabular-nums"] };
 
 export function Text({
   variant = "body",
@@ -31,6 +33,7 @@ export function Text({
       {...props}
       style={[
         baseStyle,
+        variant !== "body" && variant !== "caption" && tabularStyle,
         typography[variant],
         { color: resolveForeground(theme, color), textAlign: align },
         style,

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { useServices } from "@/device/services";
 import { spacing } from "@/theme/tokens";
 
+import { useTabBarHeight } from "./FloatingTabBar";
 import type { IconName } from "./Icon";
 import { Pill } from "./Pill";
 import type { ToastKind } from "./toast";
@@ -23,7 +24,11 @@ function ToastPill({ kind, message }: { kind: ToastKind; message: string }): Rea
     if (kind === "success") haptics.playSuccess();
     if (kind === "error") haptics.playError();
   }, [haptics, kind, message]);
-  return <Pill icon={icons[kind]} message={message} />;
+  return (
+    <View style={styles.toast}>
+      <Pill icon={icons[kind]} message={message} />
+    </View>
+  );
 }
 
 /** A hidden toast renders nothing, because screen readers would still reach it off screen. */
@@ -39,5 +44,9 @@ const config: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  return <Toast config={config} position="bottom" bottomOffset={useTabBarHeight() + spacing.xl} />;
 }
+
+const styles = StyleSheet.create({
+  toast: { width: "100%", paddingHorizontal: spacing.md, pointerEvents: "none" },
+});

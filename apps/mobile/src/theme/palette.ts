@@ -78,8 +78,8 @@ const darkColors: Colors = {
   heroEnd: "#0F3329",
   heroButton: "#7FD6B0",
   onHeroButton: "#042116",
-  inverseSurface: "#E6EAF0",
-  onInverse: "#0B0F14",
+  inverseSurface: "#354256",
+  onInverse: "#FFFFFF",
   scrim: "rgba(0, 0, 0, 0.64)",
 };
 

@@ -55,7 +55,7 @@ export function PickerList({
 
   return (
     <Column flex>
-      <View style={styles.gutter}>
+      <View style={[styles.gutter, styles.search]}>
         <SearchField label="Search" value={search} onChangeText={setSearch} />
       </View>
       <FlashList
@@ -126,6 +126,7 @@ function OptionRow({ option, isSelected, multiple, onPress }: OptionRowProps): R
 
 const styles = StyleSheet.create({
   gutter: { paddingHorizontal: spacing.lg },
+  search: { paddingTop: spacing.sm },
   option: {
     flexDirection: "row",
     alignItems: "center",
