@@ -59,13 +59,13 @@ JOIN course_sections cs ON cs.section_id = m.section_id
 JOIN courses c ON c.id = cs.course_id
 WHERE m.period && c.period AND (upper_inf(c.period) OR m.created_on < upper(c.period));
 
-CREATE TYPE period_status AS ENUM ('current', 'upcoming', 'past');
+CREATE TYPE term_status AS ENUM ('current', 'upcoming', 'past');
 
 -- An empty `period` is past.
-CREATE FUNCTION get_period_status(period daterange, today date) RETURNS period_status
+CREATE FUNCTION get_term_status(period daterange, today date) RETURNS term_status
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN CASE
-    WHEN period @> today THEN 'current'::period_status
-    WHEN lower(period) > today THEN 'upcoming'::period_status
-    ELSE 'past'::period_status
+    WHEN period @> today THEN 'current'::term_status
+    WHEN lower(period) > today THEN 'upcoming'::term_status
+    ELSE 'past'::term_status
 END;

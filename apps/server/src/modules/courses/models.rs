@@ -29,7 +29,7 @@ pub struct Course {
     #[schema(required)]
     pub ends_on: Option<NaiveDate>,
     /// For a student, the status of their enrollment; for staff, that of the term.
-    pub status: PeriodStatus,
+    pub status: TermStatus,
     pub updated_at: DateTime<Utc>,
 }
 
@@ -43,8 +43,8 @@ pub struct CourseLink {
 /// Where a date range lies relative to the tenant's current date.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
-#[sqlx(type_name = "period_status", rename_all = "snake_case")]
-pub enum PeriodStatus {
+#[sqlx(type_name = "term_status", rename_all = "snake_case")]
+pub enum TermStatus {
     Current,
     Upcoming,
     Past,
@@ -103,8 +103,8 @@ pub struct CourseFilter {
 }
 
 impl CourseFilter {
-    pub fn get_statuses(&self) -> &'static [PeriodStatus] {
-        use PeriodStatus::{Current, Past, Upcoming};
+    pub fn get_statuses(&self) -> &'static [TermStatus] {
+        use TermStatus::{Current, Past, Upcoming};
 
         let default_scope = if self.term_id.is_some() { CourseScope::All } else { CourseScope::Current };
         match self.scope.unwrap_or(default_scope) {

@@ -3,7 +3,7 @@ use sqlx::types::Json;
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::models::{Course, CourseChanges, CourseFilter, CourseLink, CourseScope, NewCourse, PeriodStatus};
+use super::models::{Course, CourseChanges, CourseFilter, CourseLink, CourseScope, NewCourse, TermStatus};
 use crate::database::build_contains_pattern;
 use crate::error::{ApiError, ApiResult, ConstraintResult, ErrorCode};
 use crate::http::page::{Page, PageQuery};
@@ -59,7 +59,7 @@ async fn select_courses(
                WHERE $3::user_role = 'student' AND s.student_id = $2
            ), page AS (
                SELECT c.*, v.status
-               FROM (SELECT id, min(get_period_status(period, $4)) AS status FROM visible GROUP BY id) v
+               FROM (SELECT id, min(get_term_status(period, $4)) AS status FROM visible GROUP BY id) v
                JOIN courses c USING (id)
                WHERE c.tenant_id = $1 AND c.deleted_at IS NULL AND v.status = ANY($5)
                  AND ($6::uuid IS NULL OR c.id = $6)
@@ -76,7 +76,7 @@ async fn select_courses(
                   coalesce(s.links, '[]') AS "sections!: Json<Vec<CourseLink>>",
                   c.term_id AS "term_id?", t.name AS "term_name?",
                   lower(c.period) AS starts_on, upper(c.period) - 1 AS ends_on,
-                  c.status AS "status!: PeriodStatus", c.updated_at AS "updated_at!"
+                  c.status AS "status!: TermStatus", c.updated_at AS "updated_at!"
            FROM page c
            LEFT JOIN terms t ON t.id = c.term_id
            CROSS JOIN LATERAL (
@@ -94,7 +94,7 @@ async fn select_courses(
         user.id,
         user.role as Role,
         user.today,
-        filter.get_statuses() as &[PeriodStatus],
+        filter.get_statuses() as &[TermStatus],
         id,
         filter.search.as_deref().map(build_contains_pattern),
         filter.term_id,

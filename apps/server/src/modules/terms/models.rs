@@ -3,7 +3,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::modules::courses::models::PeriodStatus;
+use crate::modules::courses::models::TermStatus;
 use crate::values::{LocalDate, Name};
 
 #[derive(Serialize, ToSchema)]
@@ -15,7 +15,7 @@ pub struct Term {
     pub starts_on: NaiveDate,
     /// The last day, inclusive.
     pub ends_on: NaiveDate,
-    pub status: PeriodStatus,
+    pub status: TermStatus,
     pub course_count: i64,
     pub updated_at: DateTime<Utc>,
 }

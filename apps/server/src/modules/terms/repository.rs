@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::models::{LockedTerm, NewTerm, Term};
 use crate::error::{ApiError, ApiResult, ConstraintResult, ErrorCode};
 use crate::modules::auth::current_user::CurrentUser;
-use crate::modules::courses::models::PeriodStatus;
+use crate::modules::courses::models::TermStatus;
 
 /// Lists all terms, the latest first.
 pub async fn list_terms(executor: impl PgExecutor<'_>, user: &CurrentUser) -> ApiResult<Vec<Term>> {
@@ -24,7 +24,7 @@ async fn select_terms(
     let terms = sqlx::query_as!(
         Term,
         r#"SELECT t.id, t.tenant_id, t.name, lower(t.period) AS "starts_on!", upper(t.period) - 1 AS "ends_on!",
-                  get_period_status(t.period, $2) AS "status!: PeriodStatus", t.updated_at,
+                  get_term_status(t.period, $2) AS "status!: TermStatus", t.updated_at,
                   (SELECT count(*) FROM courses c WHERE c.tenant_id = $1 AND c.term_id = t.id AND c.deleted_at IS NULL)
                       AS "course_count!"
            FROM terms t WHERE t.tenant_id = $1 AND ($3::uuid IS NULL OR t.id = $3)
