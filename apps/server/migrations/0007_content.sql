@@ -2,10 +2,14 @@ CREATE TABLE attachments (
     id uuid PRIMARY KEY,
     tenant_id uuid NOT NULL REFERENCES tenants,
     uploaded_by uuid NOT NULL,
+    -- False while the photo is being written to the object store or removed from it.
+    stored boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL,
     UNIQUE (tenant_id, id),
     FOREIGN KEY (tenant_id, uploaded_by) REFERENCES users (tenant_id, id)
 );
+
+CREATE INDEX attachments_not_stored ON attachments (created_at) WHERE NOT stored;
 
 CREATE TABLE content_items (
     id uuid PRIMARY KEY,

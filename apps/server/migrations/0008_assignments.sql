@@ -43,3 +43,21 @@ CREATE TABLE submission_attachments (
     FOREIGN KEY (tenant_id, attachment_id) REFERENCES attachments (tenant_id, id)
 );
 CREATE INDEX submission_attachments_by_attachment ON submission_attachments (attachment_id);
+
+-- The enabled students who owe a course's work, each once: those who take it on `today`, or on
+-- its nearest day if it has ended or not yet begun.
+CREATE FUNCTION list_course_students(course uuid, today date) RETURNS TABLE (student_id uuid, section_id uuid)
+LANGUAGE sql STABLE AS $$
+    SELECT DISTINCT ON (e.student_id) e.student_id, e.section_id
+    FROM enrollments e
+    JOIN courses c ON c.id = e.course_id
+    JOIN users u ON u.id = e.student_id
+    WHERE e.course_id = course AND NOT u.disabled
+      AND e.period @> greatest(lower(c.period), least(today, upper(c.period) - 1))
+    ORDER BY e.student_id, e.section_id
+$$;
+
+CREATE VIEW unreferenced_attachments AS
+SELECT id FROM attachments a
+WHERE NOT EXISTS (SELECT FROM content_attachments WHERE attachment_id = a.id)
+  AND NOT EXISTS (SELECT FROM submission_attachments WHERE attachment_id = a.id);

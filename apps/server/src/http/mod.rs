@@ -3,6 +3,7 @@
 pub mod extract;
 pub mod health;
 pub mod idempotency;
+pub mod multipart;
 pub mod openapi;
 pub mod page;
 pub mod router;
