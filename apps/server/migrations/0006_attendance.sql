@@ -99,6 +99,26 @@ CREATE FUNCTION is_below_minimum(attended_count bigint, total_count bigint, mini
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN 100 * attended_count < minimum * total_count;
 
+-- The students on the sheet of one course, date and set of sections: the enabled members on that
+-- date, and anyone already recorded there. Each appears once, with the record that they have for
+-- the course and date, whichever section it was saved under. `status` is NULL without a record.
+CREATE FUNCTION list_sheet_rows(course uuid, section_ids uuid[], on_date date)
+RETURNS TABLE (student_id uuid, name text, roll_number text, section_id uuid, recorded_section_id uuid,
+               status attendance_status, note text, updated_at timestamptz)
+LANGUAGE sql STABLE
+BEGIN ATOMIC
+    SELECT u.id, u.name, u.roll_number, coalesce(m.section_id, r.section_id), r.section_id,
+           r.status, r.note, r.updated_at
+    FROM (
+        SELECT DISTINCT ON (student_id) student_id, section_id FROM section_memberships
+        WHERE section_id = ANY(section_ids) AND period @> on_date
+        ORDER BY student_id, is_primary DESC
+    ) m
+    FULL JOIN (SELECT * FROM attendance_records WHERE course_id = course AND date = on_date) r USING (student_id)
+    JOIN users u ON u.id = student_id
+    WHERE r.section_id = ANY(section_ids) OR (m.section_id IS NOT NULL AND NOT u.disabled);
+END;
+
 CREATE TYPE changed_field AS ENUM ('attendance_status', 'marks');
 
 CREATE TABLE change_log (
