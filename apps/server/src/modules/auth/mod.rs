@@ -1,5 +1,10 @@
+pub mod client_address;
 pub mod current_user;
+pub mod models;
 pub mod passwords;
+pub mod repository;
 pub mod routes;
+pub mod service;
+pub mod setup_codes;
 pub mod throttle;
 pub mod tokens;

@@ -1,8 +1,9 @@
-//! Signing and verification of access tokens.
+//! Access and refresh tokens.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use jsonwebtoken::{Algorithm, DecodingKey, EncodingKey, Header, Validation};
 use serde::{Deserialize, Serialize};
+use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
@@ -18,6 +19,13 @@ pub struct AccessClaims {
     pub session_id: Uuid,
     #[serde(rename = "exp", with = "chrono::serde::ts_seconds")]
     pub expires_at: DateTime<Utc>,
+}
+
+/// A refresh token is valid while a session holds its hash, so it names no user and no expiry.
+#[derive(Serialize)]
+struct RefreshClaims {
+    #[serde(rename = "jti")]
+    token_id: String,
 }
 
 pub struct TokenKeys {
@@ -49,9 +57,16 @@ impl TokenKeys {
         session_id: Uuid,
         now: DateTime<Utc>,
     ) -> ApiResult<String> {
-        let claims = AccessClaims { auth_uid, session_id, expires_at: now + ACCESS_TOKEN_LIFETIME };
-        jsonwebtoken::encode(&Header::new(Algorithm::HS256), &claims, &self.encoding_key)
-            .map_err(ApiError::internal_error)
+        self.sign_claims(&AccessClaims { auth_uid, session_id, expires_at: now + ACCESS_TOKEN_LIFETIME })
+    }
+
+    pub fn sign_first_refresh_token(&self) -> ApiResult<String> {
+        self.sign_claims(&RefreshClaims { token_id: hex::encode(rand::random::<[u8; 32]>()) })
+    }
+
+    /// A token always has the same successor, so repeated and concurrent refreshes agree.
+    pub fn sign_next_refresh_token(&self, refresh_token: &str) -> ApiResult<String> {
+        self.sign_claims(&RefreshClaims { token_id: hex::encode(hash_refresh_token(refresh_token)) })
     }
 
     /// `None` for a token that is malformed, altered or expired.
@@ -60,4 +75,13 @@ impl TokenKeys {
             jsonwebtoken::decode(token, &self.decoding_key, &self.validation).ok()?.claims;
         (now < claims.expires_at).then_some(claims)
     }
+
+    fn sign_claims(&self, claims: &impl Serialize) -> ApiResult<String> {
+        jsonwebtoken::encode(&Header::new(Algorithm::HS256), claims, &self.encoding_key)
+            .map_err(ApiError::internal_error)
+    }
+}
+
+pub fn hash_refresh_token(refresh_token: &str) -> Vec<u8> {
+    Sha256::digest(refresh_token).to_vec()
 }

@@ -1,1 +1,4 @@
+pub mod delivery;
 pub mod mailer;
+pub mod messages;
+pub mod repository;

@@ -1,3 +1,4 @@
+pub mod memberships;
 pub mod models;
 pub mod repository;
 pub mod routes;

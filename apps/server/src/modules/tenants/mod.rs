@@ -1,1 +1,4 @@
+pub mod commands;
+pub mod models;
+pub mod repository;
 pub mod routes;
