@@ -57,8 +57,9 @@ function PresentedSheet({
     };
   }, [sheetId]);
 
-  const requestClose = useCallback(async () => {
-    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  const requestClose = useCallback(() => {
+    if (hasUnsavedChanges) void confirmDiscard().then((isConfirmed) => isConfirmed && onClose());
+    else onClose();
   }, [hasUnsavedChanges, onClose]);
   useBackHandler(requestClose);
 

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useServices } from "@/device/services";
@@ -43,6 +43,12 @@ export function PickerList({
   const reportSearch = useEffectEvent((text: string) => remote?.onSearchChange(text));
   useEffect(() => reportSearch(debouncedSearch), [debouncedSearch]);
 
+  const listRef = useRef<FlashListRef<PickerOption>>(null);
+  const changeSearch = (text: string): void => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setSearch(text);
+  };
+
   const empty = search ? (
     <EmptyState
       icon="search-outline"
@@ -56,9 +62,10 @@ export function PickerList({
   return (
     <Column flex>
       <View style={[styles.gutter, styles.search]}>
-        <SearchField label="Search" value={search} onChangeText={setSearch} />
+        <SearchField label="Search" value={search} onChangeText={changeSearch} />
       </View>
       <FlashList
+        ref={listRef}
         data={visibleOptions}
         keyExtractor={(option) => option.value}
         renderItem={({ item: option }) => (
