@@ -1,9 +1,9 @@
-import type { User } from "@/api/schema";
-import type { Profile, Tokens } from "@/api/sessionStorage";
+import type { TenantSettings, User } from "@/api/schema";
+import type { Tokens } from "@/api/sessionStorage";
 
 export const PASSWORD = "correct horse battery";
 
-export const riverside: Profile["tenant"] = {
+export const riverside: TenantSettings = {
   id: "00000000-0000-4000-8000-0000000000a1",
   code: "RVC",
   name: "Riverside College",
@@ -13,9 +13,10 @@ export const riverside: Profile["tenant"] = {
   timeZone: "Asia/Kolkata",
   attendanceMinimum: 75,
   active: true,
+  updatedAt: "2026-07-01T04:00:00Z",
 };
 
-export const hillcrest: Profile["tenant"] = {
+export const hillcrest: TenantSettings = {
   ...riverside,
   id: "00000000-0000-4000-8000-0000000000a2",
   code: "HIT",
@@ -36,9 +37,12 @@ export function createUser(
     authUid: fields.id,
     rollNumber: null,
     sectionId: null,
+    sectionName: null,
     additionalSectionIds: [],
     courseIds: [],
     routeId: null,
+    routeName: null,
+    hasSignedIn: true,
     disabled: false,
     createdAt: "2026-07-01T04:00:00Z",
     updatedAt: "2026-07-01T04:00:00Z",
@@ -78,7 +82,7 @@ export const hillcrestAdmin = createUser({
 
 export const users = [student, faculty, admin, hillcrestAdmin];
 
-export function findTenant(user: User): Profile["tenant"] {
+export function findTenant(user: User): TenantSettings {
   return user.tenantId === hillcrest.id ? hillcrest : riverside;
 }
 

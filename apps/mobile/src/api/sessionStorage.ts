@@ -1,8 +1,6 @@
-import type { MethodResponse } from "openapi-fetch";
-
 import type { KeyValueStore, SecureStore } from "@/device/storage";
 
-import type { ApiClient } from "./client";
+import type { Me } from "./schema";
 
 export interface Tokens {
   accessToken: string;
@@ -10,7 +8,7 @@ export interface Tokens {
 }
 
 /** The signed-in user and their tenant, stored so that the app can start offline. */
-export type Profile = MethodResponse<ApiClient, "get", "/me">;
+export type Profile = Me;
 
 const PROFILE_KEY = "session.profile";
 

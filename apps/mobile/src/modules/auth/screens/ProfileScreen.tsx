@@ -46,6 +46,7 @@ export function ProfileScreen(): ReactElement {
         <Row gap="sm" justify="center" wrap>
           <Badge label={ROLE_LABELS[user.role]} />
           {user.rollNumber && <Badge label={user.rollNumber} tint="neutral" />}
+          {user.sectionName && <Badge label={user.sectionName} tint="neutral" />}
         </Row>
       </Column>
 

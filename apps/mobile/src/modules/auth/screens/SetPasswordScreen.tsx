@@ -83,6 +83,7 @@ export function SetPasswordScreen(): ReactElement {
         control={control}
         name="setupCode"
         label="Setup code"
+        placeholder="XXXX-XXXX-XXXX"
         autoCapitalize="characters"
         autoComplete="one-time-code"
         autoCorrect={false}
