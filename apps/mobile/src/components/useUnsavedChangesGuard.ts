@@ -10,12 +10,19 @@ interface UnsavedChangesGuard {
 }
 
 /** Asks before the screen is removed by the back button, the back gesture or a navigation call. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): UnsavedChangesGuard {
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeaveAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeaveAllowed.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {
