@@ -9,10 +9,10 @@ const MAX_FRAME_COUNT = 8;
 export function trackApiRequests(page: Page): () => Promise<void> {
   const requests = new Set<Request>();
   page.on("request", (request) => {
-    if (request.isNavigationRequest()) requests.clear();
     if (isApiUrl(new URL(request.url()))) requests.add(request);
   });
-  page.on("requestfinished", (request) => requests.delete(request));
+  // A request whose body the app never reads emits no requestfinished event.
+  page.on("response", (response) => requests.delete(response.request()));
   page.on("requestfailed", (request) => requests.delete(request));
   // Requests of the previous document can end without an event.
   page.on("domcontentloaded", () => requests.clear());
