@@ -8,7 +8,7 @@ import { goOffline } from "../support/network";
 import { chooseInstitution, signIn, submitCredentials } from "../support/signIn";
 
 const NEW_PASSWORD = "a brand new password";
-const SETUP_CODE_PATTERN = /\b[0-9A-Z]{4}(-[0-9A-Z]{4}){2,}\b/;
+const SETUP_CODE_PATTERN = /Setup code: (\S+)/;
 
 async function openSignIn(page: Page, tenant: Tenant): Promise<void> {
   await page.goto("/");
@@ -85,8 +85,8 @@ test("a forgotten password is reset with a mailed code", async ({ page, college 
 
   await page.getByText("Forgot your password?").click();
   await page.getByRole("button", { name: "Email me a code" }).click();
-  const message = await waitForMail(email, /reset/i);
-  await submitSetupCode(page, SETUP_CODE_PATTERN.exec(message)?.[0] ?? "");
+  const message = await waitForMail(email, SETUP_CODE_PATTERN);
+  await submitSetupCode(page, SETUP_CODE_PATTERN.exec(message)?.[1] ?? "");
 
   await expectPortal(page);
 });

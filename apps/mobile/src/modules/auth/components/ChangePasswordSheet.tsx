@@ -27,7 +27,7 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactElem
       showToast("Password changed");
       onClose();
     } catch (error) {
-      showFormError(form, error, { invalid_credentials: "currentPassword" });
+      showFormError(form, error);
     }
   });
 

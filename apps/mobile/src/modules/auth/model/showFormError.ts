@@ -12,7 +12,7 @@ const OFFLINE_MESSAGE =
 export function showFormError<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   error: unknown,
-  fieldByCode: Partial<Record<ErrorCode, Path<Values>>>,
+  fieldByCode: Partial<Record<ErrorCode, Path<Values>>> = {},
 ): void {
   if (!(error instanceof ApiError)) {
     form.setError("root", { message: getErrorMessage(error) });
