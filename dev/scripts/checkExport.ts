@@ -1,11 +1,13 @@
 // Exports the production entry for iOS and Android, and fails if a bundle contains a file of dev/.
-import { readdir, readFile } from "node:fs/promises";
+import { mkdir, readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 
 import { MOBILE_DIRECTORY } from "./support/paths";
 import { runCommand, runScript } from "./support/script";
 
-const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, "dist");
+const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, ".expo/export-check/output");
+// Metro caches inlined EXPO_PUBLIC_ values under TMPDIR, and a release must not reuse this check's.
+const CACHE_DIRECTORY = path.join(MOBILE_DIRECTORY, ".expo/export-check/cache");
 const PLATFORMS = ["ios", "android"];
 // Source map paths start at the workspace root.
 const PRODUCTION_ENTRY = "/apps/mobile/index.tsx";
@@ -36,9 +38,10 @@ async function checkSources(platform: string): Promise<void> {
 
 await runScript(async (cancelSignal) => {
   const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platform]);
+  await mkdir(CACHE_DIRECTORY, { recursive: true });
   await runCommand({
     cwd: MOBILE_DIRECTORY,
-    env: { EXPO_PUBLIC_DIRECTORY_URL: "https://directory.example" },
+    env: { EXPO_PUBLIC_DIRECTORY_URL: "https://directory.example", TMPDIR: CACHE_DIRECTORY },
     cancelSignal,
   })`expo export ${platformArguments} --source-maps --output-dir ${OUTPUT_DIRECTORY}`;
   for (const platform of PLATFORMS) await checkSources(platform);

@@ -8,7 +8,7 @@ await runScript((cancelSignal) =>
   withTemporaryDatabase("test", (databaseUrl) =>
     runCommand("cargo", ["test", "--locked", ...process.argv.slice(2)], {
       cwd: SERVER_DIRECTORY,
-      env: { DATABASE_URL: databaseUrl },
+      env: { DATABASE_URL: databaseUrl, SQLX_OFFLINE: "true" },
       cancelSignal,
     }),
   ),
