@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 
 import { ProfileRefresher } from "@/modules/auth/components/ProfileRefresher";
+import { TimetablePrefetcher } from "@/modules/timetable/components/TimetablePrefetcher";
 
 /** Components without UI that run for as long as an account is signed in. */
 export function BackgroundTasks(): ReactElement {
   return (
     <>
       <ProfileRefresher />
+      <TimetablePrefetcher />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { EditSlotScreen as default } from "@/modules/timetable/screens/EditSlotScreen";

@@ -1,0 +1,1 @@
+export { NewSlotScreen as default } from "@/modules/timetable/screens/NewSlotScreen";
