@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AttendancePrefetcher } from "@/modules/attendance/components/AttendancePrefetcher";
 import { ProfileRefresher } from "@/modules/auth/components/ProfileRefresher";
 import { TimetablePrefetcher } from "@/modules/timetable/components/TimetablePrefetcher";
 
@@ -9,6 +10,7 @@ export function BackgroundTasks(): ReactElement {
     <>
       <ProfileRefresher />
       <TimetablePrefetcher />
+      <AttendancePrefetcher />
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { CourseAttendanceScreen as default } from "@/modules/attendance/screens/CourseAttendanceScreen";

@@ -1,0 +1,1 @@
+export { StaffStudentAttendanceScreen as default } from "@/modules/attendance/screens/StaffStudentAttendanceScreen";

@@ -1,0 +1,1 @@
+export { StudentAttendanceScreen as default } from "@/modules/attendance/screens/StudentAttendanceScreen";

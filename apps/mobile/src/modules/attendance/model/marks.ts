@@ -1,0 +1,52 @@
+import type { AttendanceSheet, AttendanceStatus, SheetRecord } from "@/api/schema";
+import { formatDate } from "@/time/format";
+
+export type Mark = Pick<SheetRecord, "status" | "note">;
+
+/** Values that replace those of a sheet's records, by student id. */
+export type MarkEdits = Record<string, Partial<Mark>>;
+
+export function applyEdits(records: SheetRecord[], edits: MarkEdits): SheetRecord[] {
+  return records.map((record) => ({ ...record, ...edits[record.studentId] }));
+}
+
+export function hasChanges(records: SheetRecord[], edits: MarkEdits): boolean {
+  return records.some((record) => {
+    const { status, note } = { ...record, ...edits[record.studentId] };
+    return status !== record.status || note !== record.note;
+  });
+}
+
+export function countStatus(records: SheetRecord[], status: AttendanceStatus): number {
+  return records.filter((record) => record.status === status).length;
+}
+
+function normalizeText(text: string): string {
+  return text
+    .normalize("NFD")
+    .replaceAll(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+/** Matches part of a name or roll number, ignoring case and accents. */
+export function filterStudents<Student extends Pick<SheetRecord, "name" | "rollNumber">>(
+  students: Student[],
+  search: string,
+): Student[] {
+  const text = normalizeText(search.trim());
+  if (text === "") return students;
+  return students.filter(({ name, rollNumber }) =>
+    normalizeText(`${name} ${rollNumber ?? ""}`).includes(text),
+  );
+}
+
+/** Says why the sheet of `date` cannot be saved today, or returns null when it can. */
+export function getReadOnlyReason(
+  { editableUntil }: AttendanceSheet,
+  date: string,
+  today: string,
+): string | null {
+  if (date > today) return `This class can be marked from ${formatDate(date)}.`;
+  if (editableUntil === null || today <= editableUntil) return null;
+  return `This class could be changed until ${formatDate(editableUntil)}. Ask an admin to change it now.`;
+}
