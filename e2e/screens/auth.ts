@@ -10,7 +10,7 @@ function openSignIn(page: Page, demo: Demo): Promise<void> {
 
 export default [
   { name: "institutions", role: "signedOut", states: ["filled", "long-names", "loading", "error"] },
-  { name: "sign-in", role: "signedOut", states: ["filled"], open: openSignIn },
+  { name: "sign-in", role: "signedOut", states: ["filled", "long-names"], open: openSignIn },
   {
     name: "sign-in-error",
     role: "signedOut",
