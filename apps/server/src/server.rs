@@ -12,12 +12,14 @@ use crate::clock::SystemClock;
 use crate::config::Config;
 use crate::database;
 use crate::http::router::build_router;
+use crate::modules::mail::delivery::run_mail_worker;
 use crate::state::AppState;
 
 pub async fn serve_api(config: Config) -> anyhow::Result<()> {
     let pool = database::connect_pool(&config.database).await?;
     database::check_migrations(&pool).await?;
     let state = AppState::new(&config, pool, Arc::new(SystemClock))?;
+    tokio::spawn(run_mail_worker(state.clone()));
 
     let listener = TcpListener::bind(config.bind_address)
         .await

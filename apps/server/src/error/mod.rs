@@ -13,7 +13,7 @@ use utoipa::ToSchema;
 
 pub use self::code::ErrorCode;
 pub use self::database::ConstraintResult;
-use crate::modules::transport::models::Boarding;
+use crate::modules::transport::boardings::models::Boarding;
 
 pub const PROBLEM_CONTENT_TYPE: &str = "application/problem+json";
 

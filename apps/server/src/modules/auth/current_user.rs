@@ -30,12 +30,15 @@ pub struct CurrentUser {
     pub today: NaiveDate,
 }
 
-pub async fn authenticate_request(state: &AppState, headers: &HeaderMap) -> ApiResult<CurrentUser> {
-    let token = headers
+pub fn get_bearer_token(headers: &HeaderMap) -> ApiResult<&str> {
+    headers
         .get(AUTHORIZATION)
         .and_then(|value| value.to_str().ok()?.strip_prefix("Bearer "))
-        .ok_or_else(|| build_unauthenticated_error("the Authorization header has no Bearer token"))?;
-    authenticate_token(state, token).await
+        .ok_or_else(|| build_unauthenticated_error("the Authorization header has no Bearer token"))
+}
+
+pub async fn authenticate_request(state: &AppState, headers: &HeaderMap) -> ApiResult<CurrentUser> {
+    authenticate_token(state, get_bearer_token(headers)?).await
 }
 
 pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<CurrentUser> {

@@ -1,0 +1,4 @@
+pub mod models;
+pub mod repository;
+pub mod routes;
+mod service;
