@@ -55,6 +55,14 @@ pub struct TenantSettingsChanges {
     pub attendance_minimum: Option<i32>,
 }
 
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct TimeZoneEntry {
+    pub name: &'static str,
+    /// The current offset, such as `+05:30`.
+    pub utc_offset: String,
+}
+
 /// An IANA time zone, such as `Asia/Kolkata`.
 #[derive(Clone, Copy, Deserialize, ToSchema)]
 #[serde(try_from = "String")]

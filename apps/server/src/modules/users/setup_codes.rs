@@ -131,16 +131,15 @@ async fn lock_recipients(
            FROM users u
            LEFT JOIN section_memberships m ON m.student_id = u.id AND m.is_primary AND m.period @> $2::date
            LEFT JOIN sections s ON s.id = m.section_id
-           WHERE u.tenant_id = $1 AND NOT u.disabled AND u.first_signed_in_at IS NULL AND u.id <> $3
-             AND ($4::user_role IS NULL OR u.role = $4)
-             AND ($5::uuid IS NULL OR u.id IN (
-                 SELECT student_id FROM section_memberships WHERE section_id = $5 AND period @> $2::date
+           WHERE u.tenant_id = $1 AND NOT u.disabled AND u.first_signed_in_at IS NULL
+             AND ($3::user_role IS NULL OR u.role = $3)
+             AND ($4::uuid IS NULL OR u.id IN (
+                 SELECT student_id FROM section_memberships WHERE section_id = $4 AND period @> $2::date
              ))
            ORDER BY s.name, u.roll_number, u.name, u.id
            FOR NO KEY UPDATE OF u"#,
         caller.tenant_id,
         caller.today,
-        caller.id,
         request.role as Option<Role>,
         request.section_id,
     )
