@@ -81,7 +81,7 @@ async fn update_course(
     Json(changes): Json<CourseChanges>,
 ) -> ApiResult<Response> {
     let mut transaction = write.begin_transaction(&user).await?;
-    service::update_course(&mut transaction, user.tenant_id, id, &changes).await?;
+    service::update_course(&mut transaction, &user, id, &changes).await?;
     let course = repository::get_course(&mut *transaction, &user, id).await?;
     transaction.commit_json(StatusCode::OK, &course).await
 }

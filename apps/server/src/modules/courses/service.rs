@@ -10,6 +10,7 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::version::check_version;
 use crate::modules::auth::current_user::CurrentUser;
 use crate::modules::terms::repository::require_term;
+use crate::modules::timetable::overlap::{check_course_overlap, lock_timetable};
 
 pub async fn create_course(
     connection: &mut PgConnection,
@@ -27,16 +28,21 @@ pub async fn create_course(
 
 pub async fn update_course(
     connection: &mut PgConnection,
-    tenant_id: Uuid,
+    user: &CurrentUser,
     id: Uuid,
     changes: &CourseChanges,
 ) -> ApiResult<()> {
+    let tenant_id = user.tenant_id;
+    lock_timetable(connection, tenant_id).await?;
     let updated_at = repository::lock_course(connection, tenant_id, id).await?;
     check_version(changes.base_updated_at, updated_at)?;
     if let Some(Some(term_id)) = changes.term_id {
         require_term(connection, tenant_id, term_id).await?;
     }
     repository::update_course(connection, id, changes).await?;
+    if changes.term_id.is_some() {
+        check_course_overlap(connection, user, &[id]).await?;
+    }
     if let Some(faculty_ids) = &changes.faculty_ids {
         links::replace_faculty(connection, tenant_id, id, faculty_ids).await?;
     }
@@ -52,6 +58,7 @@ pub async fn delete_course(
     id: Uuid,
     base_updated_at: Option<DateTime<Utc>>,
 ) -> ApiResult<()> {
+    lock_timetable(connection, user.tenant_id).await?;
     let updated_at = repository::lock_course(connection, user.tenant_id, id).await?;
     check_version(base_updated_at, updated_at)?;
     if repository::has_assignments(connection, id).await? {

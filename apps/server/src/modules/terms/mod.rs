@@ -1,4 +1,5 @@
 pub mod models;
 pub mod repository;
+pub mod rollover;
 pub mod routes;
 pub mod service;

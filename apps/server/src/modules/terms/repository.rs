@@ -1,4 +1,3 @@
-use chrono::NaiveDate;
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
@@ -51,23 +50,13 @@ pub async fn lock_term(connection: &mut PgConnection, tenant_id: Uuid, id: Uuid)
     .ok_or_else(|| ApiError::not_found("term id", id))
 }
 
-/// Fails unless `id` is a term of the tenant, keeps its dates from changing meanwhile, and returns
-/// its first and last day.
-pub async fn require_term(
-    connection: &mut PgConnection,
-    tenant_id: Uuid,
-    id: Uuid,
-) -> ApiResult<(NaiveDate, NaiveDate)> {
-    let term = sqlx::query!(
-        r#"SELECT lower(period) AS "starts_on!", upper(period) - 1 AS "ends_on!"
-           FROM terms WHERE id = $1 AND tenant_id = $2 FOR KEY SHARE"#,
-        id,
-        tenant_id,
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| ApiError::not_found("termId", id))?;
-    Ok((term.starts_on, term.ends_on))
+/// Fails unless `id` is a term of the tenant, and keeps its dates from changing meanwhile.
+pub async fn require_term(connection: &mut PgConnection, tenant_id: Uuid, id: Uuid) -> ApiResult<()> {
+    sqlx::query!("SELECT id FROM terms WHERE id = $1 AND tenant_id = $2 FOR KEY SHARE", id, tenant_id)
+        .fetch_optional(connection)
+        .await?
+        .ok_or_else(|| ApiError::not_found("termId", id))?;
+    Ok(())
 }
 
 pub(super) async fn insert_term(
@@ -103,14 +92,13 @@ pub(super) async fn update_term(connection: &mut PgConnection, term: &LockedTerm
     Ok(())
 }
 
-/// The ids of the term's courses, or of the courses without a term if `term_id` is `None`.
-pub async fn list_course_ids(
+pub(super) async fn list_course_ids(
     connection: &mut PgConnection,
     tenant_id: Uuid,
-    term_id: Option<Uuid>,
+    term_id: Uuid,
 ) -> ApiResult<Vec<Uuid>> {
     let ids = sqlx::query_scalar!(
-        "SELECT id FROM courses WHERE tenant_id = $1 AND term_id IS NOT DISTINCT FROM $2 AND deleted_at IS NULL",
+        "SELECT id FROM courses WHERE tenant_id = $1 AND term_id = $2 AND deleted_at IS NULL",
         tenant_id,
         term_id,
     )

@@ -1,12 +1,13 @@
 use axum::extract::State;
 use axum::http::StatusCode;
-use axum::response::Response;
+use axum::response::{IntoResponse, Response};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::models::{NewTerm, Term, TermChanges};
-use super::{repository, service};
+use super::rollover::models::{RolloverQuery, RolloverRequest, RolloverSummary};
+use super::{repository, rollover, service};
 use crate::error::ApiResult;
 use crate::http::extract::{Json, Path, Query};
 use crate::http::page::Page;
@@ -16,11 +17,10 @@ use crate::modules::auth::current_user::{Admin, CurrentUser};
 use crate::state::AppState;
 
 pub fn build_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_terms, create_term)).routes(routes!(
-        get_term,
-        update_term,
-        delete_term
-    ))
+    OpenApiRouter::new()
+        .routes(routes!(list_terms, create_term))
+        .routes(routes!(get_term, update_term, delete_term))
+        .routes(routes!(roll_over_term))
 }
 
 /// List all terms, the latest first.
@@ -70,7 +70,7 @@ async fn update_term(
     Json(changes): Json<TermChanges>,
 ) -> ApiResult<Response> {
     let mut transaction = write.begin_transaction(&user).await?;
-    service::update_term(&mut transaction, user.tenant_id, id, &changes).await?;
+    service::update_term(&mut transaction, &user, id, &changes).await?;
     let term = repository::get_term(&mut *transaction, &user, id).await?;
     transaction.commit_json(StatusCode::OK, &term).await
 }
@@ -92,4 +92,27 @@ async fn delete_term(
     check_version(version.base_updated_at, term.updated_at)?;
     repository::delete_term(&mut transaction, id).await?;
     transaction.commit_no_content().await
+}
+
+/// Copy a term's courses, slots and optionally content into the next term, and move students to their
+/// next sections from its first day. It is all or nothing, and a term rolls over once.
+#[utoipa::path(
+    post, path = "/terms/rollover", tag = "terms",
+    params(RolloverQuery),
+    request_body = RolloverRequest,
+    responses((status = OK, body = RolloverSummary)),
+)]
+async fn roll_over_term(
+    user: Admin,
+    write: WriteRequest,
+    Query(query): Query<RolloverQuery>,
+    Json(body): Json<RolloverRequest>,
+) -> ApiResult<Response> {
+    let mut transaction = write.begin_transaction(&user).await?;
+    let summary = rollover::service::roll_over_term(&mut transaction, &user, &body).await?;
+    if query.dry_run.unwrap_or(true) {
+        // Dropping the transaction rolls it back.
+        return Ok(Json(summary).into_response());
+    }
+    transaction.commit_json(StatusCode::OK, &summary).await
 }

@@ -8,6 +8,8 @@ use super::models::{NewTerm, TermChanges};
 use super::repository;
 use crate::error::{ApiError, ApiResult};
 use crate::http::version::check_version;
+use crate::modules::auth::current_user::CurrentUser;
+use crate::modules::timetable::overlap::{check_course_overlap, lock_timetable};
 
 pub async fn create_term(connection: &mut PgConnection, tenant_id: Uuid, term: &NewTerm) -> ApiResult<Uuid> {
     check_date_order(term.starts_on.0, term.ends_on.0)?;
@@ -16,17 +18,20 @@ pub async fn create_term(connection: &mut PgConnection, tenant_id: Uuid, term: &
 
 pub async fn update_term(
     connection: &mut PgConnection,
-    tenant_id: Uuid,
+    user: &CurrentUser,
     id: Uuid,
     changes: &TermChanges,
 ) -> ApiResult<()> {
-    let mut term = repository::lock_term(connection, tenant_id, id).await?;
+    lock_timetable(connection, user.tenant_id).await?;
+    let mut term = repository::lock_term(connection, user.tenant_id, id).await?;
     check_version(changes.base_updated_at, term.updated_at)?;
     term.name = changes.name.as_deref().map_or(term.name, str::to_owned);
     term.starts_on = changes.starts_on.map_or(term.starts_on, |date| date.0);
     term.ends_on = changes.ends_on.map_or(term.ends_on, |date| date.0);
     check_date_order(term.starts_on, term.ends_on)?;
-    repository::update_term(connection, &term).await
+    repository::update_term(connection, &term).await?;
+    let course_ids = repository::list_course_ids(connection, user.tenant_id, id).await?;
+    check_course_overlap(connection, user, &course_ids).await
 }
 
 pub fn check_date_order(starts_on: NaiveDate, ends_on: NaiveDate) -> ApiResult<()> {

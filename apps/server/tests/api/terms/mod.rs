@@ -1,0 +1,3 @@
+mod editing;
+pub mod fixtures;
+mod rollover;
