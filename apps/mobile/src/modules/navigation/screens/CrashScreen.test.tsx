@@ -16,7 +16,7 @@ test("a screen that throws can be retried", async () => {
     throw new Error("Render failed");
   });
   const routes = inMemoryContext({
-    _layout: { default: ScreenStack, ErrorBoundary: CrashScreen },
+    _layout: { default: () => <ScreenStack />, ErrorBoundary: CrashScreen },
     index: () => renderScreen(),
   });
   await renderApp({ routes, user: student });
