@@ -118,6 +118,10 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
         WHERE m.slot_id = s.id AND m.date <> m.original_date AND m.date BETWEEN from_date AND to_date
           AND s.period @> m.original_date
     ) o (original_date, date)
-    LEFT JOIN slot_changes c ON c.slot_id = s.id AND c.original_date = o.original_date
-    WHERE s.tenant_id = tenant AND s.period && daterange(from_date, to_date + 1)
+    -- LIMIT keeps this an index lookup per period, not a hash of every change ever made.
+    LEFT JOIN LATERAL (
+        SELECT * FROM slot_changes WHERE slot_id = s.id AND original_date = o.original_date LIMIT 1
+    ) c ON true
+    -- Not `&&`, for which the planner would scan an overlap index in place of the caller's condition.
+    WHERE s.tenant_id = tenant AND NOT isempty(s.period * daterange(from_date, to_date + 1))
 $$;

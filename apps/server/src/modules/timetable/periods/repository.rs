@@ -78,9 +78,8 @@ macro_rules! select_periods {
                       c.id AS "course_id!", c.code AS "course_code!", c.title AS "course_title!",
                       p.faculty_id AS "faculty_id!",
                       (SELECT name FROM users WHERE id = p.faculty_id) AS "faculty_name!",
-                      ARRAY(SELECT (n.id, n.name)::section_label
-                            FROM slot_sections ss JOIN sections n ON n.id = ss.section_id
-                            WHERE ss.slot_id = p.slot_id ORDER BY ss.is_primary DESC, n.name
+                      ARRAY(SELECT (ss.section_id, (SELECT name FROM sections WHERE id = ss.section_id))::section_label
+                            FROM slot_sections ss WHERE ss.slot_id = p.slot_id ORDER BY ss.is_primary DESC, ss.section_id
                       ) AS "sections!: Vec<SlotSection>",
                       p.status AS "status!: PeriodStatus", p.change_date AS "change_date?",
                       lower(p.change_times) AS "change_start!", upper(p.change_times) AS "change_end!",
@@ -88,7 +87,8 @@ macro_rules! select_periods {
                       p.slot_room AS "slot_room!", p.slot_faculty_id AS "slot_faculty_id!",
                       (SELECT name FROM users WHERE id = p.slot_faculty_id) AS "slot_faculty_name!",
                       p.note AS "note?", p.updated_at AS "updated_at!"
-               FROM list_periods($1, $2, $3) p JOIN courses c ON c.id = p.course_id
+               FROM list_periods($1, $2, $3) p
+               CROSS JOIN LATERAL (SELECT id, code, title FROM courses WHERE id = p.course_id LIMIT 1) c
                WHERE "# + $condition + " ORDER BY p.date, p.times, c.code, p.slot_id",
             $($argument),+
         )
@@ -109,9 +109,9 @@ pub async fn list_periods(
             select_periods!(
                 "p.slot_id = ANY(ARRAY(
                      SELECT ss.slot_id FROM section_memberships m JOIN slot_sections ss USING (section_id)
-                     WHERE m.student_id = $4 AND m.period && daterange($2, $3, '[]') AND ss.period && daterange($2, $3, '[]')))
-                 AND (SELECT bool_or(e.period @> p.date) FROM enrollments e JOIN slot_sections ss USING (section_id)
-                      WHERE e.student_id = $4 AND e.course_id = p.course_id AND ss.slot_id = p.slot_id)",
+                     WHERE m.student_id = $4 AND m.period && daterange($2, $3, '[]')))
+                 AND (SELECT bool_or(m.period @> p.date) FROM section_memberships m JOIN slot_sections ss USING (section_id)
+                      WHERE m.student_id = $4 AND ss.slot_id = p.slot_id)",
                 tenant_id, from, to, id,
             )
             .fetch_all(executor)
