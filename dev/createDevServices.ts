@@ -9,10 +9,12 @@ import { deviceHaptics } from "@/device/adapters/haptics";
 import { NativeDateTimePicker } from "@/device/adapters/NativeDateTimePicker";
 import { netInfoNetwork } from "@/device/adapters/network";
 import { deviceSecureStore } from "@/device/adapters/secureStore";
+import { deviceTextSharing } from "@/device/adapters/textSharing";
 import type { Services } from "@/device/services";
 
 import { BrowserDateTimePicker } from "./fakes/BrowserDateTimePicker";
 import { browserSecureStore } from "./fakes/secureStore";
+import { browserTextSharing } from "./fakes/textSharing";
 
 const DIRECTORY_PORT = 4000;
 const isBrowser = Platform.OS === "web";
@@ -40,5 +42,6 @@ export function createDevServices(): Services {
     keyValueStore: localStorage,
     network: netInfoNetwork,
     secureStore: isBrowser ? browserSecureStore : deviceSecureStore,
+    textSharing: isBrowser ? browserTextSharing : deviceTextSharing,
   };
 }

@@ -57,6 +57,7 @@ export function createTestServices(server: FakeServer) {
     keyValueStore: createInMemoryKeyValueStore(),
     network: createFakeNetwork(),
     secureStore: createInMemorySecureStore(),
+    textSharing: { copyText: jest.fn(), shareText: jest.fn() },
   } satisfies Services;
 }
 

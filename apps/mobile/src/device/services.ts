@@ -7,6 +7,7 @@ import type { Fetch } from "./fetch";
 import type { Haptics } from "./haptics";
 import type { NetworkService } from "./network";
 import type { KeyValueStore, SecureStore } from "./storage";
+import type { TextSharing } from "./textSharing";
 
 /** Everything that the app takes from the device. Each entry point supplies its own set. */
 export interface Services {
@@ -22,6 +23,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   network: NetworkService;
   secureStore: SecureStore;
+  textSharing: TextSharing;
 }
 
 const ServicesContext = createContext<Services | null>(null);

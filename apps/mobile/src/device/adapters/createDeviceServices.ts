@@ -9,6 +9,7 @@ import { createDeviceKeyValueStore } from "./keyValueStore";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
 import { netInfoNetwork } from "./network";
 import { deviceSecureStore } from "./secureStore";
+import { deviceTextSharing } from "./textSharing";
 
 export function createDeviceServices(directoryUrl: string): Services {
   return {
@@ -22,5 +23,6 @@ export function createDeviceServices(directoryUrl: string): Services {
     keyValueStore: createDeviceKeyValueStore(),
     network: netInfoNetwork,
     secureStore: deviceSecureStore,
+    textSharing: deviceTextSharing,
   };
 }

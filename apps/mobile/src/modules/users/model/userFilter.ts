@@ -16,3 +16,40 @@ export function matchesFilter(user: User, filter: UserFilter): boolean {
     (hasSignedIn === undefined || user.hasSignedIn === hasSignedIn)
   );
 }
+
+export type AccountStatus = "any" | "active" | "invited" | "disabled";
+
+export const STATUS_LABELS: Record<AccountStatus, string> = {
+  any: "Any",
+  active: "Active",
+  invited: "Never signed in",
+  disabled: "Disabled",
+};
+
+const STATUS_FILTERS: Record<AccountStatus, UserFilter> = {
+  any: {},
+  active: { disabled: false, hasSignedIn: true },
+  invited: { disabled: false, hasSignedIn: false },
+  disabled: { disabled: true },
+};
+
+/** What the filter sheet sets. */
+export interface FilterSelection {
+  status: AccountStatus;
+  sectionId: string | null;
+  routeId: string | null;
+}
+
+export const EMPTY_SELECTION: FilterSelection = { status: "any", sectionId: null, routeId: null };
+
+export function toUserFilter({ status, sectionId, routeId }: FilterSelection): UserFilter {
+  return {
+    ...STATUS_FILTERS[status],
+    sectionId: sectionId ?? undefined,
+    routeId: routeId ?? undefined,
+  };
+}
+
+export function countFilters({ status, sectionId, routeId }: FilterSelection): number {
+  return [status !== "any", sectionId, routeId].filter(Boolean).length;
+}

@@ -1,0 +1,1 @@
+export { SectionMembersScreen as default } from "@/modules/users/screens/SectionMembersScreen";

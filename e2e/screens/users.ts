@@ -1,0 +1,30 @@
+import type { Page } from "@playwright/test";
+import type { Demo } from "@semestra/dev/demo/context";
+
+import type { Screen } from "../support/screens";
+
+const tapButton = (name: string | RegExp) => (page: Page) =>
+  page.getByRole("button", { name, exact: true }).click();
+const getStudentPath = ({ logins }: Demo): string => `/users/${logins.student.id}`;
+const getSectionPath = ({ sections }: Demo): string => `/sections/${sections["CSE 3A"].id}`;
+
+export default [
+  { name: "list", role: "admin", path: "/users" },
+  { name: "filters", role: "admin", path: "/users", open: tapButton("Filters") },
+  { name: "new", role: "admin", path: "/users/new", states: ["filled"] },
+  { name: "student", role: "admin", path: getStudentPath },
+  { name: "faculty", role: "admin", path: ({ logins }) => `/users/${logins.faculty.id}` },
+  { name: "edit", role: "admin", path: (demo) => `${getStudentPath(demo)}/edit` },
+  {
+    name: "setup-code",
+    role: "admin",
+    path: getStudentPath,
+    states: ["filled"],
+    open: tapButton(/Reset password/),
+  },
+  { name: "delete", role: "admin", path: getStudentPath, open: tapButton("Delete user") },
+  { name: "sections", role: "admin", path: "/sections" },
+  { name: "section", role: "admin", path: getSectionPath },
+  { name: "edit-section", role: "admin", path: getSectionPath, open: tapButton("Edit section") },
+  { name: "settings", role: "admin", path: "/settings", states: ["filled", "long-names"] },
+] satisfies Screen[];
