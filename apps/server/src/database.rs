@@ -15,6 +15,8 @@ pub async fn connect_pool(config: &DatabaseConfig) -> anyhow::Result<PgPool> {
     let options: PgConnectOptions =
         config.database_url.parse().context("DATABASE_URL is not a PostgreSQL URL")?;
     let address = format!("{}:{}", options.get_host(), options.get_port());
+    // JIT compilation takes longer than any of this server's queries.
+    let options = options.options([("jit", "off")]);
     PgPoolOptions::new()
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
