@@ -1,0 +1,1 @@
+export { AllCoursesScreen as default } from "@/modules/courses/screens/AllCoursesScreen";

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SkeletonCards } from "@/components/Skeleton";
+import { useSyncedRecord } from "@/sync/usePendingWrites";
+
+import { CourseForm } from "../components/CourseForm";
+import { useCourse } from "../hooks/courses";
+import { toCourseValues } from "../model/courseForm";
+
+export function EditCourseScreen(): ReactElement {
+  const { courseId } = useLocalSearchParams<{ courseId: string }>();
+  const query = useCourse(courseId);
+  const course = useSyncedRecord("course", courseId, query.data);
+
+  if (course) return <CourseForm course={course} initialValues={toCourseValues(course)} />;
+  return (
+    <Screen title="Edit course">
+      <QueryView query={query} skeleton={<SkeletonCards count={5} height={64} />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
