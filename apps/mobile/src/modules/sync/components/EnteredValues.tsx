@@ -10,7 +10,7 @@ import type { WriteField } from "@/sync/write";
 import { makeStyles } from "@/theme/makeStyles";
 import { radii, spacing } from "@/theme/tokens";
 
-const COLLAPSED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 8;
 
 const PHOTO_STATE_LABELS: Record<PhotoState, string> = {
   waiting: "On this phone",

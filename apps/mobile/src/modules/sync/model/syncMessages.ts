@@ -38,7 +38,7 @@ export function describeWriteStatus(
   if (status === "sending") return "Sending…";
   if (status === "failed" && error) {
     if (error.kind === "conflict" && write.description.review)
-      return `${CONFLICT_TITLE} Review it to choose what to keep.`;
+      return `${CONFLICT_TITLE} Choose what to keep.`;
     if (attempts >= MAX_ATTEMPTS) return `Stopped after ${attempts} tries. ${error.title}`;
     return [...new Set([error.title, ...Object.values(error.fieldErrors)])].join(" ");
   }
