@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { getData } from "@semestra/dev/demo/api";
 import type { Demo } from "@semestra/dev/demo/context";
 
 import type { Screen } from "../support/screens";
@@ -6,6 +7,17 @@ import type { Screen } from "../support/screens";
 function getMondayPath({ calendar, sections }: Demo): string {
   const monday = calendar.getDate(1 - calendar.getWeekday(0));
   return `/timetable?date=${monday}&sectionId=${sections["CSE 3A"].id}`;
+}
+
+async function getHolidayPath({ calendar, logins }: Demo): Promise<string> {
+  const today = calendar.getDate(0);
+  const params = { query: { year: Number(today.slice(0, 4)) } };
+  const { items } = await getData(logins.student.api.GET("/holidays", { params }));
+  return `/timetable?date=${items.find(({ date }) => date >= today)?.date ?? today}`;
+}
+
+function openWeek(page: Page): Promise<void> {
+  return page.getByRole("tab", { name: "Week" }).click();
 }
 
 function openPeriod(page: Page, time: string): Promise<void> {
@@ -24,8 +36,10 @@ export default [
     name: "week",
     role: "student",
     path: "/timetable",
-    open: (page) => page.getByRole("tab", { name: "Week" }).click(),
+    open: openWeek,
   },
+  { name: "holiday", role: "student", path: getHolidayPath },
+  { name: "holiday-week", role: "student", path: getHolidayPath, open: openWeek },
   {
     name: "next-week",
     role: "faculty",

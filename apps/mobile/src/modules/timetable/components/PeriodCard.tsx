@@ -1,18 +1,26 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { useCurrentUser } from "@/api/account";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { Icon, type IconName } from "@/components/Icon";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { PeriodAttendanceBadge } from "@/modules/attendance/components/PeriodAttendanceBadge";
 import { SyncBadge } from "@/modules/sync/components/SyncBadge";
 import type { ColorPair } from "@/theme/palette";
 import { spacing } from "@/theme/tokens";
 
 import { usePeriodColor } from "../hooks/usePeriodColor";
 import type { SyncedPeriod } from "../model/pendingPeriods";
-import { describeChange, describePeriod, formatSections, isHeld } from "../model/periods";
+import {
+  describeChange,
+  describePeriod,
+  formatSections,
+  isHeld,
+  toSheetKey,
+} from "../model/periods";
 import { PeriodBadge } from "./PeriodBadge";
 
 const TIME_COLUMN_WIDTH = 48;
@@ -29,6 +37,7 @@ export function useTimeColumnWidth(): number {
 }
 
 export function PeriodCard({ period, isNow, onPress }: PeriodCardProps): ReactElement {
+  const { role } = useCurrentUser();
   const color = usePeriodColor(period);
   const timeColumnWidth = useTimeColumnWidth();
   const remark =
@@ -53,6 +62,9 @@ export function PeriodCard({ period, isNow, onPress }: PeriodCardProps): ReactEl
           </Text>
           <Row wrap gap="xs" style={styles.shrinkable}>
             <PeriodBadge period={period} />
+            {role === "faculty" && isHeld(period) && (
+              <PeriodAttendanceBadge {...toSheetKey(period)} />
+            )}
             {isNow && <Badge label="Now" tint={color} variant="solid" />}
           </Row>
         </Row>

@@ -11,13 +11,14 @@ import { RowGroup } from "@/components/RowGroup";
 import { Sheet } from "@/components/Sheet";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { getSheetHref } from "@/modules/attendance/model/sheetKey";
 import { useWrite } from "@/sync/useWrite";
 import { formatDate, formatLongDate, formatTimeRange } from "@/time/format";
 import { useToday } from "@/time/hooks";
 
 import { useStudentClashes } from "../hooks/slotQueries";
 import type { SyncedPeriod } from "../model/pendingPeriods";
-import { describeChange, formatSections, isHeld } from "../model/periods";
+import { describeChange, formatSections, isHeld, toSheetKey } from "../model/periods";
 import { buildRestorePeriodWrite, removeChange } from "../model/periodWrites";
 import { describeClashes } from "../model/slots";
 
@@ -45,10 +46,6 @@ export function PeriodDetailSheet({
   const isEditable = role !== "student" && !period.isDeleted;
   const movedDate = period.status === "moved" ? period.change?.date : undefined;
   const { courseId, date } = period;
-  const sheetHref = {
-    pathname: "/attendance/mark",
-    params: { courseId, date, sectionIds: period.sections.map(({ id }) => id).join(",") },
-  };
 
   function navigateTo(href: Href): void {
     onClose();
@@ -87,7 +84,7 @@ export function PeriodDetailSheet({
           <Button
             icon="checkmark-done"
             label="Mark attendance"
-            onPress={() => navigateTo(sheetHref)}
+            onPress={() => navigateTo(getSheetHref(toSheetKey(period)))}
           />
         )
       }

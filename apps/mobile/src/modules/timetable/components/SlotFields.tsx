@@ -4,7 +4,6 @@ import { type Control, useWatch } from "react-hook-form";
 
 import type { Course } from "@/api/schema";
 import { Callout } from "@/components/Callout";
-import { ChoiceField } from "@/components/form/ChoiceField";
 import { FormField } from "@/components/form/FormField";
 import { MultiSelectField } from "@/components/form/MultiSelectField";
 import type { PickerOption } from "@/components/form/pickerOptions";
@@ -12,16 +11,13 @@ import { SelectField } from "@/components/form/SelectField";
 import { QueryView } from "@/components/QueryView";
 import { SkeletonCards } from "@/components/Skeleton";
 import { CoursePickerField } from "@/modules/courses/components/CoursePickerField";
-import { formatShortWeekday } from "@/time/format";
 
 import { useRooms } from "../hooks/slotQueries";
 import type { SlotForm } from "../hooks/useSlotForm";
 import type { SlotValues } from "../model/schemas";
-import { WEEKDAYS } from "../model/slotWrites";
 import { RoomField } from "./RoomField";
 import { TimeRangeFields } from "./TimeRangeFields";
-
-const DAY_OPTIONS = WEEKDAYS.map((day) => ({ value: day, label: formatShortWeekday(day) }));
+import { WeekdayField } from "./WeekdayField";
 
 export function SlotFields({ form: { control }, courseQuery }: SlotForm): ReactElement {
   const rooms = useRooms().data;
@@ -37,7 +33,7 @@ export function SlotFields({ form: { control }, courseQuery }: SlotForm): ReactE
         </QueryView>
       )}
       <FormField control={control} name="day">
-        {(field) => <ChoiceField {...field} label="Day" options={DAY_OPTIONS} />}
+        {(field) => <WeekdayField {...field} label="Day" />}
       </FormField>
       <TimeRangeFields control={control} />
       <FormField control={control} name="room">

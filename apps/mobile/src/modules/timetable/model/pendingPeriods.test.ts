@@ -1,11 +1,11 @@
-import { createPeriod, section, slot } from "@test/timetableFixtures";
+import { createChange, createPeriod, section, slot } from "@test/timetableFixtures";
 
 import type { PendingWrite } from "@/sync/pendingWrite";
 import type { WriteDescription } from "@/sync/write";
 
 import { applyPendingWrites } from "./pendingPeriods";
 import { buildCancelPeriodWrite, buildChangePeriodWrite } from "./periodWrites";
-import { buildCreateSlotWrite, buildDeleteSlotWrite } from "./slotWrites";
+import { buildCreateSlotWrite, buildDeleteSlotWrite, buildUpdateSlotWrite } from "./slotWrites";
 
 const period = createPeriod();
 const ownWeek = { weekStart: "2027-01-11", scope: {} };
@@ -41,6 +41,18 @@ test.each([
   const write = createWrite(buildCreateSlotWrite(slot));
 
   expect(applyPendingWrites([], [write], { ...ownWeek, scope })).toHaveLength(expectedCount);
+});
+
+test("a queued slot edit keeps a cancellation", () => {
+  const cancelled = createPeriod({ status: "cancelled", change: createChange() });
+  const write = createWrite(buildUpdateSlotWrite(slot, { ...slot, room: "A-110" }));
+
+  const rows = applyPendingWrites([cancelled], [write], {
+    ...ownWeek,
+    scope: { sectionId: section.id },
+  });
+
+  expect(rows).toMatchObject([{ status: "cancelled" }]);
 });
 
 test("a queued deletion marks the slot's class", () => {

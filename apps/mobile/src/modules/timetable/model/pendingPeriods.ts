@@ -1,7 +1,8 @@
 import type { Period, Slot } from "@/api/schema";
 import type { Synced } from "@/sync/applyPreviews";
 import type { PendingWrite } from "@/sync/pendingWrite";
-import { getWeekStart } from "@/time/calendar";
+import { UNSAVED_VERSION } from "@/sync/write";
+import { getWeekday, getWeekStart } from "@/time/calendar";
 
 import { getClassId } from "./periods";
 import { PERIOD_RECORD_TYPE, removeChange } from "./periodWrites";
@@ -22,32 +23,52 @@ function listChangedPeriods(period: Period): Period[] {
   return [period, { ...removeChange(period), status: "moved", change: period.change }];
 }
 
+function toWaitingRows(periods: Period[], weekStart: string): SyncedPeriod[] {
+  return periods
+    .filter((period) => getWeekStart(period.date) === weekStart)
+    .map((period) => ({ ...period, syncState: "waiting", isDeleted: false }));
+}
+
+function applySlot(rows: SyncedPeriod[], slot: Slot, { weekStart, scope }: Week): SyncedPeriod[] {
+  const period = { ...toPeriod(slot, weekStart), updatedAt: UNSAVED_VERSION };
+  // One-date changes outlast an edit that keeps the slot's day and course.
+  const keptRows = rows.filter(
+    (row) =>
+      row.slotId !== slot.id ||
+      (row.change && getWeekday(row.originalDate) === slot.day && row.courseId === slot.courseId),
+  );
+  const isKept = keptRows.some((row) => getClassId(row) === getClassId(period));
+  if (isKept || !isSlotInScope(slot, scope)) return keptRows;
+  return [...keptRows, ...toWaitingRows([period], weekStart)];
+}
+
+function applyPeriod(
+  rows: SyncedPeriod[],
+  period: Period,
+  { weekStart, scope }: Week,
+): SyncedPeriod[] {
+  const otherRows = rows.filter((row) => getClassId(row) !== getClassId(period));
+  const isOwnTimetable = Object.keys(scope).length === 0;
+  const isVisible =
+    isOwnTimetable || isSlotInScope(period, scope) || isSlotInScope(removeChange(period), scope);
+  return isVisible
+    ? [...otherRows, ...toWaitingRows(listChangedPeriods(period), weekStart)]
+    : otherRows;
+}
+
 function applyWrite(rows: SyncedPeriod[], write: PendingWrite, week: Week): SyncedPeriod[] {
   const { record, action, preview } = write.description;
   const isSlotWrite = record.type === SLOT_RECORD_TYPE;
-  const isAffected = (row: Period): boolean =>
-    record.id === (isSlotWrite ? row.slotId : getClassId(row));
-
-  if (write.status === "failed") {
-    return rows.map((row) => (isAffected(row) ? { ...row, syncState: "failed" } : row));
-  }
-  if (action === "delete") {
-    return rows.map((row) =>
-      isAffected(row) ? { ...row, syncState: "waiting", isDeleted: true } : row,
+  const markRows = (marks: Partial<SyncedPeriod>): SyncedPeriod[] =>
+    rows.map((row) =>
+      record.id === (isSlotWrite ? row.slotId : getClassId(row)) ? { ...row, ...marks } : row,
     );
-  }
-  const previews = isSlotWrite
-    ? [toPeriod(preview as Slot, week.weekStart)]
-    : listChangedPeriods(preview as Period);
-  const isOwnTimetable = Object.keys(week.scope).length === 0;
-  const isVisible =
-    isOwnTimetable ||
-    (!isSlotWrite && rows.some(isAffected)) ||
-    previews.some((period) => isSlotInScope(period, week.scope));
-  const addedRows = previews
-    .filter((period) => isVisible && getWeekStart(period.date) === week.weekStart)
-    .map((period): SyncedPeriod => ({ ...period, syncState: "waiting", isDeleted: false }));
-  return [...rows.filter((row) => !isAffected(row)), ...addedRows];
+
+  if (write.status === "failed") return markRows({ syncState: "failed" });
+  if (action === "delete") return markRows({ syncState: "waiting", isDeleted: true });
+  return isSlotWrite
+    ? applySlot(rows, preview as Slot, week)
+    : applyPeriod(rows, preview as Period, week);
 }
 
 /** One week's `periods` as the queued timetable writes will leave them, by date and time. */

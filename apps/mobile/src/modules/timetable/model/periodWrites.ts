@@ -1,5 +1,5 @@
 import type { Period, PeriodChange, PeriodOverrides } from "@/api/schema";
-import { defineWrite, type Write } from "@/sync/write";
+import { defineWrite, UNSAVED_VERSION, type Write } from "@/sync/write";
 import { formatDate, formatDateWithYear } from "@/time/format";
 
 import { getClassId } from "./periods";
@@ -61,7 +61,11 @@ function buildWrite(verb: string, result: Period, overrides: PeriodOverrides): P
     method: "put",
     path: PATH,
     params,
-    body: { ...overrides, baseUpdatedAt: result.updatedAt },
+    // A period of a queued slot has no version yet.
+    body: {
+      ...overrides,
+      baseUpdatedAt: result.updatedAt === UNSAVED_VERSION ? undefined : result.updatedAt,
+    },
     record: { type: PERIOD_RECORD_TYPE, id: getClassId(result) },
     dependsOn: [{ type: SLOT_RECORD_TYPE, id: result.slotId }],
     action: "update",

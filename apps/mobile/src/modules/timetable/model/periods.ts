@@ -1,4 +1,5 @@
 import type { Period } from "@/api/schema";
+import type { SheetKey } from "@/modules/attendance/model/sheetKey";
 import type { Tone } from "@/theme/palette";
 import { toMinutes } from "@/time/calendar";
 import { formatDate, formatTimeRange } from "@/time/format";
@@ -20,6 +21,10 @@ export function getClassId({ slotId, originalDate }: Period): string {
 
 export function getPeriodKey(period: Period): string {
   return `${getClassId(period)}/${period.date}`;
+}
+
+export function toSheetKey({ courseId, date, sections }: Period): SheetKey {
+  return { courseId, date, sectionIds: sections.map(({ id }) => id) };
 }
 
 export function isHeld({ status }: Period): boolean {

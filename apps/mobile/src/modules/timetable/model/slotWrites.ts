@@ -3,10 +3,9 @@ import { defineWrite, type ReviewSource, type Write, type WriteField } from "@/s
 import { formatWeekday } from "@/time/format";
 
 import { formatSections } from "./periods";
-import { describeSlot } from "./slots";
+import { describeSlot, WEEKDAYS } from "./slots";
 
 export const SLOT_RECORD_TYPE = "slot";
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const TIMETABLE_QUERY_KEYS = [
   ["/timetable"],
   ["/timetable/{id}"],

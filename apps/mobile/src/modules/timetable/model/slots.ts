@@ -5,6 +5,8 @@ import { formatTimeRange, formatWeekday } from "@/time/format";
 
 import type { SlotValues } from "./schemas";
 
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export function toSlotValues(slot: Slot): SlotValues {
   const { courseId, facultyId, day, start, end, room } = slot;
   return {
@@ -49,7 +51,7 @@ function getDateInWeek(slot: Slot, date: string): string {
   return addDays(getWeekStart(date), slot.day - 1);
 }
 
-/** The slot's class in the week of `date`, or the nearest one within its term. */
+/** The date of the slot's class in the week of `date`, or the nearest one within its term. */
 export function getNearestClassDate(slot: Slot, date: string): string {
   const classDate = getDateInWeek(slot, date);
   if (slot.startDate && classDate < slot.startDate) {
@@ -63,7 +65,7 @@ export function getNearestClassDate(slot: Slot, date: string): string {
   return classDate;
 }
 
-/** The slot's class in the week of `date`, or the nearest one within its term. */
+/** The unchanged class on the date that `getNearestClassDate` gives. */
 export function toPeriod(slot: Slot, date: string): Period {
   const classDate = getNearestClassDate(slot, date);
   return {

@@ -69,6 +69,7 @@ impl From<PeriodRow> for Period {
 
 /// Selects the periods `p` of the tenant `$1` from `$2` through `$3` that match `$condition`.
 /// Each condition is a statement of its own, so that PostgreSQL can keep a plan for it.
+/// `LIMIT 1` makes a join an index lookup per period, where the planner would hash a whole table.
 macro_rules! select_periods {
     ($condition:literal, $($argument:expr),+ $(,)?) => {
         sqlx::query_as!(
@@ -78,8 +79,9 @@ macro_rules! select_periods {
                       c.id AS "course_id!", c.code AS "course_code!", c.title AS "course_title!",
                       p.faculty_id AS "faculty_id!",
                       (SELECT name FROM users WHERE id = p.faculty_id) AS "faculty_name!",
-                      ARRAY(SELECT (ss.section_id, (SELECT name FROM sections WHERE id = ss.section_id))::section_label
-                            FROM slot_sections ss WHERE ss.slot_id = p.slot_id ORDER BY ss.is_primary DESC, ss.section_id
+                      ARRAY(SELECT (n.id, n.name)::section_label
+                            FROM slot_sections ss, LATERAL (SELECT id, name FROM sections WHERE id = ss.section_id LIMIT 1) n
+                            WHERE ss.slot_id = p.slot_id ORDER BY ss.is_primary DESC, n.name
                       ) AS "sections!: Vec<SlotSection>",
                       p.status AS "status!: PeriodStatus", p.change_date AS "change_date?",
                       lower(p.change_times) AS "change_start!", upper(p.change_times) AS "change_end!",

@@ -1,4 +1,4 @@
-use chrono::NaiveDate;
+use chrono::{Days, NaiveDate};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -6,6 +6,7 @@ use super::models::{Period, PeriodOverrides};
 use super::repository;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::http::version::check_version;
+use crate::modules::attendance::models::EDIT_WINDOW_DAYS;
 use crate::modules::auth::current_user::CurrentUser;
 use crate::modules::courses::access::require_course_staff;
 use crate::modules::timetable::notices::notify_period_change;
@@ -14,8 +15,6 @@ use crate::modules::timetable::slots::models::Slot;
 use crate::modules::timetable::slots::repository::{get_course_members, get_slot};
 use crate::modules::timetable::slots::service::{check_time_order, require_course_faculty};
 use crate::modules::users::models::Role;
-
-const FACULTY_EDIT_DAYS: i64 = 7;
 
 pub async fn change_period(
     connection: &mut PgConnection,
@@ -42,13 +41,13 @@ pub async fn change_period(
 }
 
 fn check_edit_window(user: &CurrentUser, date: NaiveDate) -> ApiResult<()> {
-    if user.role == Role::Admin || (user.today - date).num_days() <= FACULTY_EDIT_DAYS {
+    if user.role == Role::Admin || user.today <= date + Days::new(EDIT_WINDOW_DAYS) {
         return Ok(());
     }
     Err(ApiError::new(
         ErrorCode::EditWindowClosed,
-        format!("Only an admin can change a class that is more than {FACULTY_EDIT_DAYS} days old."),
-        format!("date {date} is more than {FACULTY_EDIT_DAYS} days before today"),
+        format!("Only an admin can change a class that is more than {EDIT_WINDOW_DAYS} days old."),
+        format!("date {date} is more than {EDIT_WINDOW_DAYS} days before today"),
     ))
 }
 
