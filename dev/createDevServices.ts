@@ -5,14 +5,17 @@ import { Platform } from "react-native";
 import { systemClock } from "@/device/adapters/clock";
 import { sqliteDatabase } from "@/device/adapters/database";
 import { systemFetch } from "@/device/adapters/fetch";
+import { createDeviceFileStore } from "@/device/adapters/fileStore";
 import { deviceHaptics } from "@/device/adapters/haptics";
 import { NativeDateTimePicker } from "@/device/adapters/NativeDateTimePicker";
 import { netInfoNetwork } from "@/device/adapters/network";
+import { devicePhotoPicker } from "@/device/adapters/photoPicker";
 import { deviceSecureStore } from "@/device/adapters/secureStore";
 import { deviceTextSharing } from "@/device/adapters/textSharing";
 import type { Services } from "@/device/services";
 
 import { BrowserDateTimePicker } from "./fakes/BrowserDateTimePicker";
+import { createBrowserFileStore } from "./fakes/fileStore";
 import { browserSecureStore } from "./fakes/secureStore";
 import { browserTextSharing } from "./fakes/textSharing";
 
@@ -31,16 +34,20 @@ function getDirectoryUrl(): string {
 
 /** The real adapters, with a fake wherever Expo Go or the browser lacks the native module. */
 export function createDevServices(): Services {
+  const createFileStore = isBrowser ? createBrowserFileStore : createDeviceFileStore;
   return {
+    cacheFiles: createFileStore("cache"),
     clock: systemClock,
     createId: randomUUID,
     database: sqliteDatabase,
     DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
     directoryUrl: getDirectoryUrl(),
+    documentFiles: createFileStore("document"),
     fetch: systemFetch,
     haptics: deviceHaptics,
     keyValueStore: localStorage,
     network: netInfoNetwork,
+    photoPicker: devicePhotoPicker,
     secureStore: isBrowser ? browserSecureStore : deviceSecureStore,
     textSharing: isBrowser ? browserTextSharing : deviceTextSharing,
   };

@@ -6,6 +6,7 @@ import type { KeyValueStore, SecureStore } from "@/device/storage";
 
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { createFakeNetwork } from "./fakeNetwork";
+import { createFakePhotoPicker, createInMemoryFileStore } from "./fakePhotos";
 import type { FakeServer } from "./fakeServer";
 import { createInMemoryDatabase } from "./inMemoryDatabase";
 
@@ -47,15 +48,18 @@ function createInMemorySecureStore(): SecureStore {
 /** The return type is inferred, so that tests can reach the controls of each fake. */
 export function createTestServices(server: FakeServer) {
   return {
+    cacheFiles: createInMemoryFileStore(),
     clock: createFakeClock(),
     createId: (): string => randomUUID(),
     database: createInMemoryDatabase(),
     DateTimePicker: FakeDateTimePicker,
     directoryUrl: "https://directory.example",
+    documentFiles: createInMemoryFileStore(),
     fetch: server.fetch,
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     keyValueStore: createInMemoryKeyValueStore(),
     network: createFakeNetwork(),
+    photoPicker: createFakePhotoPicker(),
     secureStore: createInMemorySecureStore(),
     textSharing: { copyText: jest.fn(), shareText: jest.fn() },
   } satisfies Services;

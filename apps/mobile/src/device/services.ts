@@ -4,13 +4,17 @@ import type { Clock } from "./clock";
 import type { DatabaseService } from "./database";
 import type { DateTimePickerProps } from "./dateTimePicker";
 import type { Fetch } from "./fetch";
+import type { FileStore } from "./fileStore";
 import type { Haptics } from "./haptics";
 import type { NetworkService } from "./network";
+import type { PhotoPicker } from "./photoPicker";
 import type { KeyValueStore, SecureStore } from "./storage";
 import type { TextSharing } from "./textSharing";
 
 /** Everything that the app takes from the device. Each entry point supplies its own set. */
 export interface Services {
+  /** Files that the system may delete when storage is low. */
+  cacheFiles: FileStore;
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;
@@ -18,10 +22,13 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Base URL of the server that lists the institutions. */
   directoryUrl: string;
+  /** Files that stay until the app deletes them. */
+  documentFiles: FileStore;
   fetch: Fetch;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   network: NetworkService;
+  photoPicker: PhotoPicker;
   secureStore: SecureStore;
   textSharing: TextSharing;
 }

@@ -15,7 +15,7 @@ import type { PhotoTransport } from "@/sync/write";
 
 interface SyncProviderProps {
   /** Read once, when the account's storage opens. */
-  photoTransport?: PhotoTransport;
+  photoTransport: PhotoTransport;
   children: ReactNode;
 }
 

@@ -34,6 +34,7 @@ export interface WriteField {
 export interface LocalPhoto {
   /** The attachment id, generated on the device so that the request body never changes. */
   id: string;
+  /** Relative to the documents directory. */
   uri: string;
 }
 

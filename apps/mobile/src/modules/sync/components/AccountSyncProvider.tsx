@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { useApi } from "@/api/account";
 import { ScreenBannerProvider } from "@/components/ScreenBanner";
+import { useServices } from "@/device/services";
+import { createPhotoTransport } from "@/modules/attachments/model/photoTransport";
 import { SyncBanner } from "@/modules/sync/components/SyncBanner";
 import { SyncProvider } from "@/sync/SyncProvider";
 
@@ -8,8 +11,9 @@ const banner = <SyncBanner />;
 
 /** Gives the signed-in screens their offline storage and the sync banner. */
 export function AccountSyncProvider({ children }: { children: ReactNode }): ReactElement {
+  const photoTransport = createPhotoTransport(useApi(), useServices().documentFiles);
   return (
-    <SyncProvider>
+    <SyncProvider photoTransport={photoTransport}>
       <ScreenBannerProvider banner={banner}>{children}</ScreenBannerProvider>
     </SyncProvider>
   );

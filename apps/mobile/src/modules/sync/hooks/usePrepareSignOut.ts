@@ -1,4 +1,7 @@
+import { useAccount } from "@/api/account";
 import { confirmAction } from "@/components/confirm";
+import { useServices } from "@/device/services";
+import { getPhotoCacheDirectory } from "@/modules/attachments/model/photos";
 import { getSignOutMessage } from "@/modules/sync/model/syncMessages";
 import { useAccountStorage } from "@/sync/useAccountStorage";
 
@@ -8,6 +11,8 @@ import { useAccountStorage } from "@/sync/useAccountStorage";
  */
 export function usePrepareSignOut(): () => Promise<boolean> {
   const { cache, queue } = useAccountStorage();
+  const { cacheFiles } = useServices();
+  const account = useAccount();
   return async () => {
     const unsentCount = queue.writes.length;
     const isConfirmed = await confirmAction({
@@ -16,7 +21,9 @@ export function usePrepareSignOut(): () => Promise<boolean> {
       confirmLabel: "Sign out",
       destructive: true,
     });
-    if (isConfirmed) await cache.erase();
-    return isConfirmed;
+    if (!isConfirmed) return false;
+    await cache.erase();
+    await cacheFiles.deleteDirectory(getPhotoCacheDirectory(account.key));
+    return true;
   };
 }
