@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import { type ReactElement, useMemo, useState } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 
 import type { SheetRecord } from "@/api/schema";
 import { Button } from "@/components/Button";
@@ -17,13 +17,7 @@ import { useToday } from "@/time/hooks";
 import { useSheet } from "../hooks/sheetQueries";
 import { useMarkEdits } from "../hooks/useMarkEdits";
 import { useSaveSheet } from "../hooks/useSaveSheet";
-import {
-  applyEdits,
-  countStatus,
-  filterStudents,
-  getReadOnlyReason,
-  hasChanges,
-} from "../model/marks";
+import { applyEdits, countStatus, filterStudents, getReadOnlyReason } from "../model/marks";
 import type { SheetKey } from "../model/sheetKey";
 import { STATUS_LABELS, STATUS_TONES, STATUSES } from "../model/status";
 import { NoteSheet } from "./NoteSheet";
@@ -69,17 +63,21 @@ export function SheetEditor({
 }: SheetEditorProps): ReactElement {
   const today = useToday();
   const query = useSheet(sheetKey);
-  const { edits, editMark, replaceEdits, clearEdits } = useMarkEdits(sheetKey);
   const { saveSheet, isSaving, errorMessage } = useSaveSheet(sheetKey);
   const [search, setSearch] = useState<string | null>(null);
   const [noteStudentId, setNoteStudentId] = useState<string | null>(null);
 
   const sheet = query.data;
   const records = sheet?.records;
+  // During a save the records include the queued marks, which a rejection takes away again.
+  const { edits, editMark, replaceEdits, clearEdits, areEditsCurrent } = useMarkEdits(
+    sheetKey,
+    isSaving ? undefined : records,
+  );
   const readOnlyReason = sheet ? getReadOnlyReason(sheet, sheetKey.date, today) : null;
   const isEditable = sheet !== undefined && sheet.records.length > 0 && readOnlyReason === null;
   const editedRecords = applyEdits(records ?? [], edits);
-  const isDirty = isEditable && hasChanges(sheet.records, edits);
+  const isDirty = isEditable && !isSaving && Object.keys(edits).length > 0;
   const visibleRecords = useMemo(
     () => records && filterStudents(records, search ?? ""),
     [records, search],
@@ -87,9 +85,22 @@ export function SheetEditor({
   const noteRecord = editedRecords.find(({ studentId }) => studentId === noteStudentId);
   const { allowLeave } = useUnsavedChangesGuard(isDirty, clearEdits);
 
+  const isFocused = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      isFocused.current = true;
+      return () => {
+        isFocused.current = false;
+      };
+    }, []),
+  );
+
   async function saveAndLeave(): Promise<void> {
     if (!sheet || !(await saveSheet(sheet, edits))) return;
+    // A slow save leaves time to change more marks, or to go to another screen.
+    if (!areEditsCurrent(edits)) return;
     clearEdits();
+    if (!isFocused.current) return;
     allowLeave();
     if (router.canGoBack()) router.back();
     else router.replace("/");
@@ -128,6 +139,7 @@ export function SheetEditor({
                 label="Name or roll number"
                 value={search}
                 onChangeText={setSearch}
+                // oxlint-disable-next-line jsx-a11y/no-autofocus -- the user has just tapped Search
                 autoFocus
               />
             )}

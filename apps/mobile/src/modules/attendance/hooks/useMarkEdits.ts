@@ -1,8 +1,9 @@
-import { useCallback, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
+import type { SheetRecord } from "@/api/schema";
 import { useDraft } from "@/sync/useDraft";
 
-import type { Mark, MarkEdits } from "../model/marks";
+import { type Mark, type MarkEdits, selectChanges } from "../model/marks";
 import { getSheetId, type SheetKey } from "../model/sheetKey";
 
 const NO_EDITS: MarkEdits = {};
@@ -13,10 +14,18 @@ interface MarkEditControls {
   editMark: (studentId: string, changes: Partial<Mark>) => void;
   replaceEdits: (edits: MarkEdits) => void;
   clearEdits: () => void;
+  /** Whether `edits` is still the latest value. For use after an `await`. */
+  areEditsCurrent: (edits: MarkEdits) => boolean;
 }
 
-/** A sheet's unsaved marks, which survive a restart. Remount the caller when `key` changes. */
-export function useMarkEdits(key: SheetKey): MarkEditControls {
+/**
+ * A sheet's unsaved marks, which survive a restart. Remount the caller when `key` changes.
+ * Edits that equal `savedRecords` are dropped, so that they cannot mask a later change by someone else.
+ */
+export function useMarkEdits(
+  key: SheetKey,
+  savedRecords: SheetRecord[] | undefined,
+): MarkEditControls {
   const {
     draft = NO_EDITS,
     saveDraft,
@@ -26,10 +35,12 @@ export function useMarkEdits(key: SheetKey): MarkEditControls {
 
   const replaceEdits = useCallback(
     (edits: MarkEdits) => {
-      latestEdits.current = edits;
-      saveDraft(edits);
+      const isEmpty = Object.keys(edits).length === 0;
+      latestEdits.current = isEmpty ? NO_EDITS : edits;
+      if (isEmpty) clearDraft();
+      else saveDraft(edits);
     },
-    [saveDraft],
+    [saveDraft, clearDraft],
   );
   const editMark = useCallback(
     (studentId: string, changes: Partial<Mark>) => {
@@ -38,10 +49,19 @@ export function useMarkEdits(key: SheetKey): MarkEditControls {
     },
     [replaceEdits],
   );
-  function clearEdits(): void {
-    latestEdits.current = NO_EDITS;
-    clearDraft();
-  }
 
-  return { edits: draft, editMark, replaceEdits, clearEdits };
+  useEffect(() => {
+    if (!savedRecords) return;
+    const changes = selectChanges(savedRecords, latestEdits.current);
+    if (Object.keys(changes).length < Object.keys(latestEdits.current).length)
+      replaceEdits(changes);
+  }, [draft, savedRecords, replaceEdits]);
+
+  return {
+    edits: draft,
+    editMark,
+    replaceEdits,
+    clearEdits: () => replaceEdits(NO_EDITS),
+    areEditsCurrent: (edits) => edits === latestEdits.current,
+  };
 }

@@ -10,11 +10,15 @@ export function applyEdits(records: SheetRecord[], edits: MarkEdits): SheetRecor
   return records.map((record) => ({ ...record, ...edits[record.studentId] }));
 }
 
-export function hasChanges(records: SheetRecord[], edits: MarkEdits): boolean {
-  return records.some((record) => {
-    const { status, note } = { ...record, ...edits[record.studentId] };
-    return status !== record.status || note !== record.note;
-  });
+/** Returns the edits that change one of `records`. */
+export function selectChanges(records: SheetRecord[], edits: MarkEdits): MarkEdits {
+  const changes: MarkEdits = {};
+  for (const { studentId, status, note } of records) {
+    const edit = edits[studentId];
+    const mark = { status, note, ...edit };
+    if (edit && (mark.status !== status || mark.note !== note)) changes[studentId] = edit;
+  }
+  return changes;
 }
 
 export function countStatus(records: SheetRecord[], status: AttendanceStatus): number {

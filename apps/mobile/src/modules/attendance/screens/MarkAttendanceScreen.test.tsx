@@ -10,6 +10,8 @@ import { faculty } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import type { AttendanceSheet } from "@/api/schema";
+
 import * as statusToggle from "../components/StatusToggle";
 import { getSheetHref } from "../model/sheetKey";
 
@@ -115,6 +117,45 @@ test("a rejected save keeps the marks", async () => {
 
   await screen.findAllByText("Too late.");
   expect(screen.getByRole("radio", { name: "Asha, Late" })).toBeChecked();
+});
+
+test("a mark that changes during a slow save stays on screen", async () => {
+  const server = createServer();
+  let sendResponse = () => {};
+  const response = new Promise<AttendanceSheet>((resolve) => {
+    sendResponse = () => resolve(createSheet({ updatedAt: "version-1" }));
+  });
+  server.respond("put", "/attendance/sheet", () => response);
+  await renderApp({ server, user: faculty, url });
+  await pressControl("button", "Save");
+
+  await pressControl("radio", "Asha, Late");
+  sendResponse();
+
+  await screen.findByText("Attendance saved");
+  expect(screen.getByRole("radio", { name: "Asha, Late" })).toBeChecked();
+});
+
+test("an undone mark does not mask a later change on the server", async () => {
+  const { server, services, unmount } = await renderApp({
+    server: createServer(),
+    user: faculty,
+    url,
+  });
+  await pressControl("radio", "Asha, Late");
+  await pressControl("radio", "Asha, Present");
+  unmount();
+  server.respond(
+    "get",
+    "/attendance/sheet",
+    createSheet({ records: [createRecord("Asha", { status: "absent" })] }),
+  );
+
+  await renderApp({ server, services, url });
+
+  expect(
+    await screen.findByRole("radio", { name: "Asha, Absent", checked: true }),
+  ).toBeOnTheScreen();
 });
 
 test("unsaved marks survive a restart", async () => {
