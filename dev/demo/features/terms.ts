@@ -1,12 +1,12 @@
-import { getData } from "../api";
+import { getData, type PostBody } from "../api";
 import type { DemoContext } from "../context";
 
 const TERM_DAY_COUNT = 16 * 7;
 const BREAK_DAY_COUNT = 14;
 const PAST_COURSES = [
-  { code: "CS201", title: "Data Structures", facultyOf: "CS301" },
-  { code: "CS202", title: "Computer Architecture", facultyOf: "CS303" },
-  { code: "MA102", title: "Discrete Mathematics", facultyOf: "MA201" },
+  { code: "CS251", title: "Design of Algorithms", facultyOf: "CS301" },
+  { code: "CS252", title: "Computer Architecture", facultyOf: "CS303" },
+  { code: "MA152", title: "Numerical Methods", facultyOf: "MA201" },
 ] as const;
 
 function addDays(date: string, dayCount: number): string {
@@ -15,19 +15,21 @@ function addDays(date: string, dayCount: number): string {
   return instant.toISOString().slice(0, 10);
 }
 
-function buildTerm(startsOn: string): { name: string; startsOn: string; endsOn: string } {
-  const endsOn = addDays(startsOn, TERM_DAY_COUNT - 1);
-  const formatMonth = (date: string): string =>
-    new Date(date).toLocaleDateString("en-US", { month: "short", timeZone: "UTC" });
-  return {
-    name: `${formatMonth(startsOn)}–${formatMonth(endsOn)} ${endsOn.slice(0, 4)}`,
-    startsOn,
-    endsOn,
-  };
+function buildTerm(name: string, startsOn: string): PostBody<"/terms"> {
+  return { name, startsOn, endsOn: addDays(startsOn, TERM_DAY_COUNT - 1) };
+}
+
+/** The names around the current term, which is "Spring" until June and "Autumn" from July. */
+function getTermNames(today: string): { pastName: string; nextName: string } {
+  const year = Number(today.slice(0, 4));
+  return Number(today.slice(5, 7)) <= 6
+    ? { pastName: `Autumn ${year - 1}`, nextName: `Summer ${year}` }
+    : { pastName: `Summer ${year}`, nextName: `Winter ${year}` };
 }
 
 /** Adds a past term with courses, and an empty next term to roll over into. */
 export default async function loadTerms({
+  calendar,
   courses,
   logins,
   sections,
@@ -36,10 +38,14 @@ export default async function loadTerms({
   term,
 }: DemoContext): Promise<void> {
   const { api } = logins.admin;
-  const nextTermBody = buildTerm(addDays(term.endsOn, BREAK_DAY_COUNT + 1));
+  const { pastName, nextName } = getTermNames(calendar.getDate());
+  const nextTermBody = buildTerm(nextName, addDays(term.endsOn, BREAK_DAY_COUNT + 1));
   await getData(api.POST("/terms", { body: nextTermBody }));
 
-  const pastTermBody = buildTerm(addDays(term.startsOn, -BREAK_DAY_COUNT - TERM_DAY_COUNT));
+  const pastTermBody = buildTerm(
+    pastName,
+    addDays(term.startsOn, -BREAK_DAY_COUNT - TERM_DAY_COUNT),
+  );
   const pastTerm = await getData(api.POST("/terms", { body: pastTermBody }));
   for (const { code, title, facultyOf } of PAST_COURSES) {
     const facultyIds = [courses[facultyOf].faculty.id];

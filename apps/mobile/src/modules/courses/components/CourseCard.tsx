@@ -10,6 +10,7 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useCourseColors } from "@/theme/courseColors";
 import type { ColorPair } from "@/theme/palette";
+import { spacing } from "@/theme/tokens";
 
 import { formatLinkNames } from "../model/courseLabels";
 
@@ -41,7 +42,7 @@ export function CourseCard({ course }: { course: Course }): ReactElement {
           <Text variant="section" color={color} numberOfLines={3}>
             {course.title}
           </Text>
-          <Row wrap gap="md">
+          <Row wrap style={styles.details}>
             <CourseDetail
               icon="person-outline"
               text={formatLinkNames(course.faculty)}
@@ -60,4 +61,7 @@ export function CourseCard({ course }: { course: Course }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  details: { columnGap: spacing.md, rowGap: spacing.xs },
+  shrink: { flexShrink: 1 },
+});

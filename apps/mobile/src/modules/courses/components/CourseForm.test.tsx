@@ -62,7 +62,6 @@ test("a course added offline is listed as waiting", async () => {
 
   saveCourse();
 
-  expect(
-    await screen.findByRole("button", { name: /Compilers.*Waiting to sync/s }),
-  ).toBeOnTheScreen();
+  const row = await screen.findByRole("button", { name: /Compilers/ });
+  expect(row).toHaveTextContent(/Waiting to sync/);
 });

@@ -94,7 +94,7 @@ export function CourseForm({ course, initialValues }: CourseFormProps): ReactEle
         control={form.control}
         name="code"
         label="Code"
-        placeholder="CS301"
+        placeholder="e.g. CS301"
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="next"
@@ -105,7 +105,7 @@ export function CourseForm({ course, initialValues }: CourseFormProps): ReactEle
         control={form.control}
         name="title"
         label="Title"
-        placeholder="Operating Systems"
+        placeholder="e.g. Operating Systems"
         autoCapitalize="words"
       />
       <FormField control={form.control} name="facultyIds">

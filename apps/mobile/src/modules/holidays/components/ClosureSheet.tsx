@@ -67,7 +67,7 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactElem
       hasUnsavedChanges={isDirty}
       footer={<Button label="Save closure" loading={isSubmitting} onPress={() => void submit()} />}
     >
-      <DateRangeFields control={form.control} namePlaceholder="Mid-term break" />
+      <DateRangeFields control={form.control} namePlaceholder="e.g. Mid-term break" />
       {closure && (
         <Button
           label="Delete closure"

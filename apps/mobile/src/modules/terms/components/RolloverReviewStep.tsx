@@ -17,7 +17,12 @@ import { useBackHandler } from "@/components/useBackHandler";
 import { formatDateWithYear } from "@/time/format";
 
 import { useRollover } from "../hooks/rollover";
-import { buildRolloverRequest, type Destinations, type RolloverTerms } from "../model/rolloverPlan";
+import {
+  buildRolloverRequest,
+  findMergedSections,
+  type Destinations,
+  type RolloverTerms,
+} from "../model/rolloverPlan";
 import { formatTermDates } from "../model/termLabels";
 import { DestinationBadge } from "./DestinationBadge";
 
@@ -39,6 +44,7 @@ export function RolloverReviewStep({
   const { fromTerm, toTerm, copyContent } = terms;
   const { students, assignedCourseCount, skippedCourseCodes } = summary;
   const movedSections = summary.sections.filter(({ id }) => destinations[id]);
+  const mergedNames = findMergedSections(summary.sections, destinations).map(({ name }) => name);
   const rollover = useRollover();
   useBackHandler(onBack);
 
@@ -118,6 +124,13 @@ export function RolloverReviewStep({
             { label: "Leaving", value: students.leavingCount, tone: "warning" },
           ]}
         />
+        {mergedNames.length > 0 && (
+          <Callout
+            tone="warning"
+            title="Two groups will share a section"
+            message={`Students move into ${mergedNames.join(", ")}, and those already there stay. Go back if they should move on.`}
+          />
+        )}
         {movedSections.length > 0 && (
           <RowGroup>
             {movedSections.map((section) => (

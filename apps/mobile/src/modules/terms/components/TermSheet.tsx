@@ -73,7 +73,7 @@ export function TermSheet({ term, onSaved, onClose }: TermSheetProps): ReactElem
       hasUnsavedChanges={isDirty}
       footer={<Button label="Save term" loading={isSubmitting} onPress={() => void submit()} />}
     >
-      <DateRangeFields control={form.control} namePlaceholder="Autumn semester" />
+      <DateRangeFields control={form.control} namePlaceholder="e.g. Autumn semester" />
       {errors.root?.message && (
         <Callout
           tone="danger"

@@ -1,4 +1,4 @@
-import type { RolloverRequest, Term } from "@/api/schema";
+import type { RolloverRequest, RolloverSection, Term } from "@/api/schema";
 
 /** Where a section's students go. They stay if the section has no destination. */
 export interface Destination {
@@ -23,6 +23,17 @@ export function findEndingTerm(terms: readonly Term[]): Term | undefined {
 /** The first term that starts after `fromTerm` ends. `terms` is ordered latest first. */
 export function findNextTerm(terms: readonly Term[], fromTerm: Term | undefined): Term | undefined {
   return fromTerm && terms.filter((term) => term.startsOn > fromTerm.endsOn).at(-1);
+}
+
+/** The sections that receive students while their own stay, so that two cohorts share them. */
+export function findMergedSections(
+  sections: readonly RolloverSection[],
+  destinations: Destinations,
+): RolloverSection[] {
+  const receivingIds = new Set(
+    Object.values(destinations).map((destination) => destination?.sectionId),
+  );
+  return sections.filter(({ id }) => receivingIds.has(id) && !destinations[id]);
 }
 
 export function buildRolloverRequest(
