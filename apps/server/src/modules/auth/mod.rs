@@ -1,3 +1,4 @@
+mod argon2_hash;
 pub mod client_address;
 pub mod current_user;
 pub mod models;

@@ -1,13 +1,11 @@
-//! Argon2id with OWASP's parameters, off the async workers and with bounded concurrency.
+//! Password hashing, off the async workers and with bounded concurrency.
 
 use std::sync::Arc;
 use std::thread::available_parallelism;
 
-use argon2::Argon2;
-use argon2::password_hash::phc::PasswordHash;
-use argon2::password_hash::{PasswordHasher as _, PasswordVerifier};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 
+use super::argon2_hash::{create_hash, verify_hash};
 use super::models::NewPassword;
 use crate::config::Config;
 use crate::error::{ApiError, ApiResult};
@@ -39,16 +37,14 @@ pub struct HashPermit(Arc<OwnedSemaphorePermit>);
 impl HashPermit {
     pub async fn hash_password(&self, password: &NewPassword) -> ApiResult<String> {
         let password = password.to_string();
-        let hash = self.run_blocking(move || Argon2::default().hash_password(password.as_bytes())).await?;
-        Ok(hash.map_err(ApiError::internal_error)?.to_string())
+        Ok(self.run_blocking(move || create_hash(&password)).await??)
     }
 
     /// False if `password_hash` is `None`: the user has not set a password.
     pub async fn verify_password(&self, password: &str, password_hash: Option<&str>) -> ApiResult<bool> {
         let Some(password_hash) = password_hash else { return Ok(false) };
-        let hash = PasswordHash::new(password_hash).map_err(ApiError::internal_error)?;
-        let password = password.to_owned();
-        self.run_blocking(move || Argon2::default().verify_password(password.as_bytes(), &hash).is_ok()).await
+        let (password, password_hash) = (password.to_owned(), password_hash.to_owned());
+        Ok(self.run_blocking(move || verify_hash(&password, &password_hash)).await??)
     }
 
     /// The task shares the permit, because it keeps running if the request is cancelled.

@@ -27,9 +27,7 @@ export function AccountActions({ user }: { user: UserDetail }): ReactElement {
             icon="key"
             title={user.hasSignedIn ? "Reset password" : "New setup code"}
             subtitle={
-              isUnsaved
-                ? "Available once this user has synced"
-                : "Gives a code that replaces any earlier one"
+              isUnsaved ? "Available once this user has synced" : "Replaces any earlier setup code"
             }
             disabled={isUnsaved}
             onPress={() => setupCode.mutate({ userId: user.id })}

@@ -7,8 +7,8 @@ import type { PickerOption, PickerSource } from "@/components/form/pickerOptions
 import { SelectField } from "@/components/form/SelectField";
 import { useCourseOptions } from "@/modules/courses/hooks/useCourseOptions";
 import { useSectionOptions } from "@/modules/sections/hooks/useSectionOptions";
+import { useRouteOptions } from "@/modules/transport/hooks/useRouteOptions";
 
-import { useRouteOptions } from "../hooks/useRouteOptions";
 import type { LabelsById, UserFormValues } from "../model/userForm";
 
 interface RoleFieldsProps {

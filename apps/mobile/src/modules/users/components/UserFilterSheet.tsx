@@ -5,8 +5,8 @@ import { ChoiceField } from "@/components/form/ChoiceField";
 import { SelectField } from "@/components/form/SelectField";
 import { Sheet } from "@/components/Sheet";
 import { SectionPickerField } from "@/modules/sections/components/SectionPickerField";
+import { useRouteOptions } from "@/modules/transport/hooks/useRouteOptions";
 
-import { useRouteOptions } from "../hooks/useRouteOptions";
 import {
   countFilters,
   EMPTY_SELECTION,
