@@ -22,7 +22,9 @@ export function useUnsavedChangesGuard(
       if (!(await confirmDiscard())) return;
       onDiscard?.();
     }
-    navigation.dispatch(data.action);
+    // `dispatch` defaults `source` to this route, and a parent navigator drops an action that
+    // targets it with a source that is not one of its own routes.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
 
   return {

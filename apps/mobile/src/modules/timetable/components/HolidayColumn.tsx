@@ -40,7 +40,14 @@ export function HolidayColumn({
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
-      <Text variant="smallStrong" color="warning" align="center" style={styles.name}>
+      <Text
+        variant="smallStrong"
+        color="warning"
+        align="center"
+        numberOfLines={6}
+        maxFontSizeMultiplier={1.2}
+        style={styles.name}
+      >
         {name}
       </Text>
     </Touchable>
@@ -49,5 +56,5 @@ export function HolidayColumn({
 
 const styles = StyleSheet.create({
   column: { flex: 1, overflow: "hidden", borderRadius: radii.sm },
-  name: { paddingTop: spacing.sm, paddingHorizontal: spacing.xxs },
+  name: { paddingTop: spacing.sm, letterSpacing: -0.3 },
 });

@@ -57,7 +57,11 @@ export function PeriodCard({ period, isNow, onPress }: PeriodCardProps): ReactEl
         style={styles.card}
       >
         <Row wrap justify="space-between" gap="xs">
-          <Text variant="section" color={color} style={!isHeld(period) && styles.struck}>
+          <Text
+            variant="section"
+            color={color}
+            style={[styles.title, !isHeld(period) && styles.struck]}
+          >
             {period.courseTitle}
           </Text>
           <Row wrap gap="xs" style={styles.shrinkable}>
@@ -113,6 +117,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.md + spacing.xxs,
   },
+  title: { maxWidth: "100%" },
   details: { columnGap: spacing.md, rowGap: spacing.xxs },
   shrinkable: { flexShrink: 1 },
   struck: { textDecorationLine: "line-through" },
