@@ -41,7 +41,7 @@ impl AppState {
             throttle: Throttle::new(config)?,
             photo_store: PhotoStore::new(config)?,
             mailer: Mailer::new(config)?,
-            notice_hub: NoticeHub::new(config)?,
+            notice_hub: NoticeHub::default(),
         })))
     }
 }

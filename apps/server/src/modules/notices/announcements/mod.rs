@@ -1,0 +1,4 @@
+mod models;
+mod repository;
+pub mod routes;
+mod service;
