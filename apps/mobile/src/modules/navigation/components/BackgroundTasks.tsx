@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AssignmentPrefetcher } from "@/modules/assignments/components/AssignmentPrefetcher";
 import { AttendancePrefetcher } from "@/modules/attendance/components/AttendancePrefetcher";
 import { ProfileRefresher } from "@/modules/auth/components/ProfileRefresher";
 import { TimetablePrefetcher } from "@/modules/timetable/components/TimetablePrefetcher";
@@ -11,6 +12,7 @@ export function BackgroundTasks(): ReactElement {
       <ProfileRefresher />
       <TimetablePrefetcher />
       <AttendancePrefetcher />
+      <AssignmentPrefetcher />
     </>
   );
 }

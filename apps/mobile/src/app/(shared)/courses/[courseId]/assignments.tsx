@@ -1,0 +1,1 @@
+export { CourseAssignmentsScreen as default } from "@/modules/assignments/screens/CourseAssignmentsScreen";

@@ -1,0 +1,1 @@
+export { CourseMarksScreen as default } from "@/modules/assignments/screens/CourseMarksScreen";

@@ -1,0 +1,1 @@
+export { EditAssignmentScreen as default } from "@/modules/assignments/screens/EditAssignmentScreen";

@@ -1,0 +1,32 @@
+import { type ReactElement, type ReactNode } from "react";
+
+import type { Assignment } from "@/api/schema";
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useNow } from "@/time/hooks";
+
+import { formatDue, formatMaxMarks } from "../model/labels";
+
+interface AssignmentSummaryProps {
+  assignment: Assignment;
+  badges?: ReactNode;
+}
+
+export function AssignmentSummary({ assignment, badges }: AssignmentSummaryProps): ReactElement {
+  const { title, instructions, dueAt, maxMarks } = assignment;
+  return (
+    <Card>
+      <Text role="heading" aria-level={2} variant="heading">
+        {title}
+      </Text>
+      <Row gap="xs" wrap>
+        <Badge label={formatDue(dueAt, useNow())} icon="time-outline" />
+        <Badge label={formatMaxMarks(maxMarks)} icon="ribbon-outline" />
+        {badges}
+      </Row>
+      {instructions ? <Text selectable>{instructions}</Text> : null}
+    </Card>
+  );
+}
