@@ -10,12 +10,15 @@ import { deviceHaptics } from "@/device/adapters/haptics";
 import { NativeDateTimePicker } from "@/device/adapters/NativeDateTimePicker";
 import { netInfoNetwork } from "@/device/adapters/network";
 import { devicePhotoPicker } from "@/device/adapters/photoPicker";
+import { createSocketPushService } from "@/device/adapters/push/socketPushService";
 import { deviceSecureStore } from "@/device/adapters/secureStore";
 import { deviceTextSharing } from "@/device/adapters/textSharing";
 import type { Services } from "@/device/services";
 
 import { BrowserDateTimePicker } from "./fakes/BrowserDateTimePicker";
 import { createBrowserFileStore } from "./fakes/fileStore";
+import { createFakeNotifications } from "./fakes/notifications";
+import { createScriptedPushService } from "./fakes/push";
 import { browserSecureStore } from "./fakes/secureStore";
 import { browserTextSharing } from "./fakes/textSharing";
 
@@ -35,10 +38,13 @@ function getDirectoryUrl(): string {
 /** The real adapters, with a fake wherever Expo Go or the browser lacks the native module. */
 export function createDevServices(): Services {
   const createFileStore = isBrowser ? createBrowserFileStore : createDeviceFileStore;
-  return {
+  const services: Services = {
     cacheFiles: createFileStore("cache"),
     clock: systemClock,
     createId: randomUUID,
+    createPushService: process.env.EXPO_PUBLIC_SCRIPTED_NOTICES
+      ? createScriptedPushService
+      : (account) => createSocketPushService(account, services),
     database: sqliteDatabase,
     DateTimePicker: isBrowser ? BrowserDateTimePicker : NativeDateTimePicker,
     directoryUrl: getDirectoryUrl(),
@@ -47,8 +53,10 @@ export function createDevServices(): Services {
     haptics: deviceHaptics,
     keyValueStore: localStorage,
     network: netInfoNetwork,
+    notifications: createFakeNotifications(),
     photoPicker: devicePhotoPicker,
     secureStore: isBrowser ? browserSecureStore : deviceSecureStore,
     textSharing: isBrowser ? browserTextSharing : deviceTextSharing,
   };
+  return services;
 }

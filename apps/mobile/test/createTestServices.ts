@@ -7,6 +7,7 @@ import type { KeyValueStore, SecureStore } from "@/device/storage";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { createFakeNetwork } from "./fakeNetwork";
 import { createFakePhotoPicker, createInMemoryFileStore } from "./fakePhotos";
+import { createFakeNotifications, createFakePushService } from "./fakePush";
 import type { FakeServer } from "./fakeServer";
 import { createInMemoryDatabase } from "./inMemoryDatabase";
 
@@ -51,6 +52,7 @@ export function createTestServices(server: FakeServer) {
     cacheFiles: createInMemoryFileStore(),
     clock: createFakeClock(),
     createId: (): string => randomUUID(),
+    createPushService: createFakePushService,
     database: createInMemoryDatabase(),
     DateTimePicker: FakeDateTimePicker,
     directoryUrl: "https://directory.example",
@@ -59,6 +61,7 @@ export function createTestServices(server: FakeServer) {
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     keyValueStore: createInMemoryKeyValueStore(),
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     photoPicker: createFakePhotoPicker(),
     secureStore: createInMemorySecureStore(),
     textSharing: { copyText: jest.fn(), shareText: jest.fn() },

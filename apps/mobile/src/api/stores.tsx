@@ -36,7 +36,7 @@ export function StoresProvider({ children }: PropsWithChildren): ReactElement {
   return <StoresContext value={stores}>{children}</StoresContext>;
 }
 
-function useStores(): Stores {
+export function useStores(): Stores {
   const stores = useContext(StoresContext);
   if (!stores) throw new Error("useStores must be called inside StoresProvider");
   return stores;

@@ -15,32 +15,44 @@ const icons: Record<ToastKind, IconName> = {
   success: "checkmark-circle",
   error: "alert-circle",
   info: "information-circle",
+  notice: "notifications",
 };
 
-function ToastPill({ kind, message }: { kind: ToastKind; message: string }): ReactElement {
+interface ToastPillProps {
+  kind: ToastKind;
+  message: string;
+  onPress?: () => void;
+}
+
+function ToastPill({ kind, message, onPress }: ToastPillProps): ReactElement {
   const { haptics } = useServices();
   useAnnouncement(message);
   useEffect(() => {
     if (kind === "success") haptics.playSuccess();
     if (kind === "error") haptics.playError();
   }, [haptics, kind, message]);
+  const handlePress = (): void => {
+    Toast.hide();
+    onPress?.();
+  };
   return (
-    <View style={styles.toast}>
-      <Pill icon={icons[kind]} message={message} />
+    <View style={[styles.toast, onPress && styles.pressableToast]}>
+      <Pill icon={icons[kind]} message={message} onPress={onPress && handlePress} />
     </View>
   );
 }
 
 /** A hidden toast renders nothing, because screen readers would still reach it off screen. */
 function createRenderer(kind: ToastKind): ToastConfig[string] {
-  return ({ text1, isVisible }) =>
-    isVisible && text1 ? <ToastPill kind={kind} message={text1} /> : null;
+  return ({ text1, isVisible, props }) =>
+    isVisible && text1 ? <ToastPill kind={kind} message={text1} onPress={props.onPress} /> : null;
 }
 
 const config: ToastConfig = {
   success: createRenderer("success"),
   error: createRenderer("error"),
   info: createRenderer("info"),
+  notice: createRenderer("notice"),
 };
 
 export function ToastHost(): ReactElement {
@@ -49,4 +61,5 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   toast: { width: "100%", paddingHorizontal: spacing.md, pointerEvents: "none" },
+  pressableToast: { pointerEvents: "box-none" },
 });

@@ -7,7 +7,9 @@ import type { Fetch } from "./fetch";
 import type { FileStore } from "./fileStore";
 import type { Haptics } from "./haptics";
 import type { NetworkService } from "./network";
+import type { SystemNotifications } from "./notifications";
 import type { PhotoPicker } from "./photoPicker";
+import type { PushAccount, PushService } from "./push";
 import type { KeyValueStore, SecureStore } from "./storage";
 import type { TextSharing } from "./textSharing";
 
@@ -18,6 +20,7 @@ export interface Services {
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;
+  createPushService(account: PushAccount): PushService;
   database: DatabaseService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Base URL of the server that lists the institutions. */
@@ -28,6 +31,7 @@ export interface Services {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   network: NetworkService;
+  notifications: SystemNotifications;
   photoPicker: PhotoPicker;
   secureStore: SecureStore;
   textSharing: TextSharing;

@@ -9,15 +9,18 @@ import { deviceHaptics } from "./haptics";
 import { createDeviceKeyValueStore } from "./keyValueStore";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
 import { netInfoNetwork } from "./network";
+import { deviceNotifications } from "./notifications";
 import { devicePhotoPicker } from "./photoPicker";
+import { createSocketPushService } from "./push/socketPushService";
 import { deviceSecureStore } from "./secureStore";
 import { deviceTextSharing } from "./textSharing";
 
 export function createDeviceServices(directoryUrl: string): Services {
-  return {
+  const services: Services = {
     cacheFiles: createDeviceFileStore("cache"),
     clock: systemClock,
     createId: randomUUID,
+    createPushService: (account) => createSocketPushService(account, services),
     database: sqliteDatabase,
     DateTimePicker: NativeDateTimePicker,
     directoryUrl,
@@ -26,8 +29,10 @@ export function createDeviceServices(directoryUrl: string): Services {
     haptics: deviceHaptics,
     keyValueStore: createDeviceKeyValueStore(),
     network: netInfoNetwork,
+    notifications: deviceNotifications,
     photoPicker: devicePhotoPicker,
     secureStore: deviceSecureStore,
     textSharing: deviceTextSharing,
   };
+  return services;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { useCurrentUser } from "@/api/account";
 import { Screen } from "@/components/Screen";
+import { NoticesButton } from "@/modules/notices/components/NoticesButton";
 import { formatLongDate } from "@/time/format";
 import { useNow } from "@/time/hooks";
 
@@ -17,7 +18,12 @@ export function HomeHeader(): ReactElement {
       accentTitle
       eyebrow={formatLongDate(date)}
       title={formatGreeting(name, time)}
-      actions={<ProfileButton />}
+      actions={
+        <>
+          <NoticesButton />
+          <ProfileButton />
+        </>
+      }
     >
       {null}
     </Screen>
