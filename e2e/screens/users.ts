@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { Page } from "@playwright/test";
 import type { Demo } from "@semestra/dev/demo/context";
 
@@ -12,6 +14,20 @@ export default [
   { name: "list", role: "admin", path: "/users" },
   { name: "filters", role: "admin", path: "/users", open: tapButton("Filters") },
   { name: "new", role: "admin", path: "/users/new", states: ["filled"] },
+  {
+    name: "added",
+    role: "admin",
+    path: "/users/new",
+    states: ["filled"],
+    async open(page) {
+      await page.getByRole("textbox", { name: "Full name" }).fill("Zoya Khan");
+      await page
+        .getByRole("textbox", { name: "Email", exact: true })
+        .fill(`zoya.${randomUUID().slice(0, 4)}@riverside.example`);
+      await tapButton("Add user")(page);
+      await page.getByTestId("setup-code").waitFor();
+    },
+  },
   { name: "student", role: "admin", path: getStudentPath },
   { name: "faculty", role: "admin", path: ({ logins }) => `/users/${logins.faculty.id}` },
   { name: "edit", role: "admin", path: (demo) => `${getStudentPath(demo)}/edit` },
