@@ -1,5 +1,6 @@
 import { router, useFocusEffect } from "expo-router";
 import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import type { SheetRecord } from "@/api/schema";
 import { Button } from "@/components/Button";
@@ -24,6 +25,9 @@ import { NoteSheet } from "./NoteSheet";
 import { ReadOnlyRosterRow, RosterRow } from "./RosterRow";
 import { SheetHeading } from "./SheetHeading";
 import { SheetSyncStatus } from "./SheetSyncStatus";
+
+/** In a shorter window, or with larger text, the tallies scroll away to leave room for the roster. */
+const MIN_HEIGHT_FOR_PINNED_TALLIES = 640;
 
 interface SheetEditorProps {
   sheetKey: SheetKey;
@@ -62,6 +66,8 @@ export function SheetEditor({
   onChangeClass,
 }: SheetEditorProps): ReactElement {
   const today = useToday();
+  const { height, fontScale } = useWindowDimensions();
+  const areTalliesPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_TALLIES;
   const query = useSheet(sheetKey);
   const { saveSheet, isSaving, errorMessage } = useSaveSheet(sheetKey);
   const [search, setSearch] = useState<string | null>(null);
@@ -83,6 +89,7 @@ export function SheetEditor({
     [records, search],
   );
   const noteRecord = editedRecords.find(({ studentId }) => studentId === noteStudentId);
+  const liveTallies = search === null && isEditable && <Tallies records={editedRecords} />;
   const { allowLeave } = useUnsavedChangesGuard(isDirty, clearEdits);
 
   const isFocused = useRef(false);
@@ -143,13 +150,14 @@ export function SheetEditor({
                 autoFocus
               />
             )}
-            {search === null && isEditable && <Tallies records={editedRecords} />}
+            {areTalliesPinned && liveTallies}
           </>
         }
         listHeader={
           sheet &&
-          (readOnlyReason || sheet.isMarked || sheet.syncState) && (
+          (readOnlyReason || sheet.isMarked || sheet.syncState || !areTalliesPinned) && (
             <>
+              {!areTalliesPinned && liveTallies}
               {readOnlyReason && (
                 <Callout icon="lock-closed" title="Read only" message={readOnlyReason} />
               )}

@@ -87,5 +87,5 @@ export function SheetHeading({
 
 const styles = StyleSheet.create({
   classButton: { flex: 1, justifyContent: "center", minHeight: sizes.touchTarget },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -61,7 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
   option: {
     alignItems: "center",
     justifyContent: "center",
-    width: sizes.control,
+    width: sizes.touchTarget,
     height: sizes.touchTarget,
     borderRadius: radii.md,
   },
