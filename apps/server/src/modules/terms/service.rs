@@ -30,6 +30,9 @@ pub async fn update_term(
     term.ends_on = changes.ends_on.map_or(term.ends_on, |date| date.0);
     check_date_order(term.starts_on, term.ends_on)?;
     repository::update_term(connection, &term).await?;
+    if changes.starts_on.is_none() && changes.ends_on.is_none() {
+        return Ok(());
+    }
     let course_ids = repository::list_course_ids(connection, user.tenant_id, id).await?;
     check_course_overlap(connection, user, &course_ids).await
 }

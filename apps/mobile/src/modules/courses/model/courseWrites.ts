@@ -12,6 +12,7 @@ export const COURSE_QUERY_KEYS = [
   ["/users/{id}"],
   ["/timetable"],
   ["/timetable/periods"],
+  ["/attendance/editable"],
   ["/home"],
 ];
 
