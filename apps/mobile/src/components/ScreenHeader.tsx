@@ -20,7 +20,7 @@ export interface ScreenHeaderProps {
 }
 
 /** A screen that was opened by a deep link has no history, so it returns to the root. */
-function navigateBack(): void {
+export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }

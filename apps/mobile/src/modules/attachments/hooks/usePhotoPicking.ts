@@ -35,19 +35,21 @@ export function usePhotoPicking({
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
-  async function addPhotos(picking: Promise<string[]>): Promise<void> {
-    try {
-      const sourceUris = await picking;
-      setPreparingCount(Math.min(sourceUris.length, maxCount));
-      const result = await importPhotos(services, sourceUris, maxCount);
-      setErrorMessage(result.errorMessage);
-      if (result.photos.length > 0) onPicked(result.photos);
-    } catch {
-      setErrorMessage("Couldn't open that photo. Try again, or choose another.");
-    } finally {
-      keyValueStore.removeItem(PICKER_OWNER_KEY);
-      setPreparingCount(0);
-    }
+  async function addPhotos(sourceUris: string[]): Promise<void> {
+    setPreparingCount(Math.min(sourceUris.length, maxCount));
+    const result = await importPhotos(services, sourceUris, maxCount);
+    setErrorMessage(result.errorMessage);
+    if (result.photos.length > 0) onPicked(result.photos);
+  }
+
+  function receivePhotos(picking: Promise<string[]>): Promise<void> {
+    return picking
+      .then(addPhotos)
+      .catch(() => setErrorMessage("Couldn't open that photo. Try again, or choose another."))
+      .finally(() => {
+        keyValueStore.removeItem(PICKER_OWNER_KEY);
+        setPreparingCount(0);
+      });
   }
 
   async function pickPhotos(source: PhotoSource): Promise<void> {
@@ -55,12 +57,12 @@ export function usePhotoPicking({
     setIsCameraDenied(isDenied);
     if (isDenied) return;
     keyValueStore.setItem(PICKER_OWNER_KEY, ownerKey);
-    await addPhotos(photoPicker.pickPhotos(source, maxCount));
+    await receivePhotos(photoPicker.pickPhotos(source, maxCount));
   }
 
   const recoverPhotos = useEffectEvent(() => {
     if (keyValueStore.getItem(PICKER_OWNER_KEY) !== ownerKey) return;
-    void addPhotos(photoPicker.recoverPhotos());
+    void receivePhotos(photoPicker.recoverPhotos());
   });
   useEffect(() => recoverPhotos(), []);
 

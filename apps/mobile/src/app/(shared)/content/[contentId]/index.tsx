@@ -1,0 +1,1 @@
+export { ContentItemScreen as default } from "@/modules/content/screens/ContentItemScreen";

@@ -1,0 +1,1 @@
+export { EditContentScreen as default } from "@/modules/content/screens/EditContentScreen";

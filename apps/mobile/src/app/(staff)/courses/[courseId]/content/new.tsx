@@ -1,0 +1,1 @@
+export { NewContentScreen as default } from "@/modules/content/screens/NewContentScreen";

@@ -1,0 +1,1 @@
+export { ReorderContentScreen as default } from "@/modules/content/screens/ReorderContentScreen";

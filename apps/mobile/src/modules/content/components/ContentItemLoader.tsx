@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+
+import type { ContentItem } from "@/api/schema";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SkeletonCards } from "@/components/Skeleton";
+import { UnavailableScreen } from "@/modules/content/components/UnavailableScreen";
+import { isUnavailable, useContentItem } from "@/modules/content/hooks/contentQueries";
+import type { Synced } from "@/sync/applyPreviews";
+
+interface ContentItemLoaderProps {
+  contentId: string;
+  title: string;
+  children: (item: Synced<ContentItem>, refetch: () => Promise<unknown>) => ReactElement;
+}
+
+/** Renders `children` with the item, or else a screen with the reason that it is missing. */
+export function ContentItemLoader({
+  contentId,
+  title,
+  children,
+}: ContentItemLoaderProps): ReactElement {
+  const { query, item } = useContentItem(contentId);
+  if (item) return children(item, query.refetch);
+  if (isUnavailable(query.error)) return <UnavailableScreen title={title} />;
+  return (
+    <Screen title={title}>
+      <QueryView query={query} skeleton={<SkeletonCards count={2} />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/Screen";
+import { navigateBack } from "@/components/ScreenHeader";
+
+export function UnavailableScreen({ title }: { title: string }): ReactElement {
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="eye-off-outline"
+        tone="neutral"
+        title="No longer available"
+        message="It was deleted, or you no longer have access to it."
+        action={{ label: "Go back", onPress: navigateBack }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+/** Orders `items` as the server will: those in `orderedIds` first, then the rest as they are. */
+export function applyOrder<Item extends { id: string }>(
+  items: readonly Item[],
+  orderedIds: readonly string[],
+): Item[] {
+  const listedItems = orderedIds.flatMap((id) => items.find((item) => item.id === id) ?? []);
+  return [...listedItems, ...items.filter((item) => !orderedIds.includes(item.id))];
+}
+
+export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
+  const result = [...items];
+  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
+  return result;
+}

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ContentArticle } from "@/modules/content/components/ContentArticle";
+import { ContentItemLoader } from "@/modules/content/components/ContentItemLoader";
+
+export function ContentItemScreen(): ReactElement {
+  const { contentId } = useLocalSearchParams<{ contentId: string }>();
+  return (
+    <ContentItemLoader contentId={contentId} title="Content">
+      {(item, refetch) => <ContentArticle item={item} onRefresh={refetch} />}
+    </ContentItemLoader>
+  );
+}

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ContentForm } from "@/modules/content/components/ContentForm";
+import { ContentItemLoader } from "@/modules/content/components/ContentItemLoader";
+
+export function EditContentScreen(): ReactElement {
+  const { contentId } = useLocalSearchParams<{ contentId: string }>();
+  return (
+    <ContentItemLoader contentId={contentId} title="Edit content">
+      {(item) => <ContentForm courseId={item.courseId} item={item} />}
+    </ContentItemLoader>
+  );
+}
