@@ -1,1 +1,1 @@
-export { HomeHeader as default } from "@/modules/navigation/components/HomeHeader";
+export { HomeScreen as default } from "@/modules/home/screens/HomeScreen";

@@ -1,1 +1,5 @@
+mod admin;
+mod faculty;
+pub mod models;
 pub mod routes;
+mod student;

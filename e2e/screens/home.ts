@@ -1,0 +1,7 @@
+import type { Screen } from "../support/screens";
+
+export default [
+  { name: "student", role: "student", path: "/" },
+  { name: "faculty", role: "faculty", path: "/" },
+  { name: "admin", role: "admin", path: "/" },
+] satisfies Screen[];
