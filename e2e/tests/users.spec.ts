@@ -72,7 +72,7 @@ test("search finds a student by roll number", async ({ page, college }) => {
   await signIn(page, college.admin);
   await page.getByRole("tab", { name: "Users" }).click();
 
-  await page.getByLabel("Search name, email or roll number").fill("cs003");
+  await page.getByLabel("Name, email or roll number").fill("cs003");
 
   await expect(page.getByRole("button", { name: /Asha Rao/ })).toBeHidden();
   await expect(page.getByRole("button", { name: /Ben Okafor/ })).toBeVisible();

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import type { UserDetail } from "@/api/schema";
 import { Avatar } from "@/components/Avatar";
@@ -28,7 +29,7 @@ export function UserSummary({ user, badge }: UserSummaryProps): ReactElement {
           tint={user.disabled ? "neutral" : "primary"}
           solid
         />
-        <Column align="center" gap="xxs">
+        <Column gap="xxs" style={styles.identity}>
           <Text variant="title" align="center">
             {user.name}
           </Text>
@@ -53,3 +54,5 @@ export function UserSummary({ user, badge }: UserSummaryProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ identity: { alignSelf: "stretch" } });

@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import type { UserDetail } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
 import { useServices } from "@/device/services";
 import { useSection } from "@/modules/sections/hooks/sections";
 import { useWrite } from "@/sync/useWrite";
@@ -55,10 +57,15 @@ export function NewUserScreen(): ReactElement {
     <Screen
       title="User added"
       footer={
-        <>
-          <Button label="Done" onPress={() => router.back()} />
-          <Button label="Add another" variant="secondary" onPress={() => setCreatedUser(null)} />
-        </>
+        <Row gap="sm" wrap>
+          <Button
+            label="Add another"
+            variant="secondary"
+            style={styles.button}
+            onPress={() => setCreatedUser(null)}
+          />
+          <Button label="Done" style={styles.button} onPress={() => router.back()} />
+        </Row>
       }
     >
       <UserSummary user={createdUser} />
@@ -66,3 +73,5 @@ export function NewUserScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -26,7 +26,7 @@ test("the role and the search text go to the server", async () => {
   const { server } = await renderUsers();
 
   fireEvent.press(await screen.findByRole("radio", { name: "Faculty" }));
-  fireEvent.changeText(screen.getByLabelText("Search name, email or roll number"), " nair ");
+  fireEvent.changeText(screen.getByLabelText("Name, email or roll number"), " nair ");
 
   await waitFor(() =>
     expect(server.getRequests("get", "/users").at(-1)?.query).toEqual({

@@ -62,7 +62,7 @@ export function UsersScreen(): ReactElement {
         toolbar={
           <>
             <SearchField
-              label="Search name, email or roll number"
+              label="Name, email or roll number"
               value={searchInput}
               onChangeText={setSearchInput}
             />
