@@ -11,6 +11,7 @@ import { NativeDateTimePicker } from "@/device/adapters/NativeDateTimePicker";
 import { netInfoNetwork } from "@/device/adapters/network";
 import { devicePhotoPicker } from "@/device/adapters/photoPicker";
 import { createSocketPushService } from "@/device/adapters/push/socketPushService";
+import { deviceScanner } from "@/device/adapters/scanner";
 import { deviceSecureStore } from "@/device/adapters/secureStore";
 import { deviceTextSharing } from "@/device/adapters/textSharing";
 import type { Services } from "@/device/services";
@@ -19,6 +20,7 @@ import { BrowserDateTimePicker } from "./fakes/BrowserDateTimePicker";
 import { createBrowserFileStore } from "./fakes/fileStore";
 import { createFakeNotifications } from "./fakes/notifications";
 import { createScriptedPushService } from "./fakes/push";
+import { browserScanner } from "./fakes/scanner";
 import { browserSecureStore } from "./fakes/secureStore";
 import { browserTextSharing } from "./fakes/textSharing";
 
@@ -55,6 +57,7 @@ export function createDevServices(): Services {
     network: netInfoNetwork,
     notifications: createFakeNotifications(),
     photoPicker: devicePhotoPicker,
+    scanner: isBrowser ? browserScanner : deviceScanner,
     secureStore: isBrowser ? browserSecureStore : deviceSecureStore,
     textSharing: isBrowser ? browserTextSharing : deviceTextSharing,
   };

@@ -8,6 +8,7 @@ import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { createFakeNetwork } from "./fakeNetwork";
 import { createFakePhotoPicker, createInMemoryFileStore } from "./fakePhotos";
 import { createFakeNotifications, createFakePushService } from "./fakePush";
+import { createFakeScanner } from "./fakeScanner";
 import type { FakeServer } from "./fakeServer";
 import { createInMemoryDatabase } from "./inMemoryDatabase";
 
@@ -63,6 +64,7 @@ export function createTestServices(server: FakeServer) {
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     photoPicker: createFakePhotoPicker(),
+    scanner: createFakeScanner(),
     secureStore: createInMemorySecureStore(),
     textSharing: { copyText: jest.fn(), shareText: jest.fn() },
   } satisfies Services;

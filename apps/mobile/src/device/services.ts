@@ -10,6 +10,7 @@ import type { NetworkService } from "./network";
 import type { SystemNotifications } from "./notifications";
 import type { PhotoPicker } from "./photoPicker";
 import type { PushAccount, PushService } from "./push";
+import type { Scanner } from "./scanner";
 import type { KeyValueStore, SecureStore } from "./storage";
 import type { TextSharing } from "./textSharing";
 
@@ -33,6 +34,7 @@ export interface Services {
   network: NetworkService;
   notifications: SystemNotifications;
   photoPicker: PhotoPicker;
+  scanner: Scanner;
   secureStore: SecureStore;
   textSharing: TextSharing;
 }

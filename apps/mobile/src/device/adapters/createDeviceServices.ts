@@ -12,6 +12,7 @@ import { netInfoNetwork } from "./network";
 import { deviceNotifications } from "./notifications";
 import { devicePhotoPicker } from "./photoPicker";
 import { createSocketPushService } from "./push/socketPushService";
+import { deviceScanner } from "./scanner";
 import { deviceSecureStore } from "./secureStore";
 import { deviceTextSharing } from "./textSharing";
 
@@ -31,6 +32,7 @@ export function createDeviceServices(directoryUrl: string): Services {
     network: netInfoNetwork,
     notifications: deviceNotifications,
     photoPicker: devicePhotoPicker,
+    scanner: deviceScanner,
     secureStore: deviceSecureStore,
     textSharing: deviceTextSharing,
   };

@@ -9,6 +9,7 @@ import { settleConfirmation } from "@/components/confirm";
 import { UiProvider } from "@/components/UiProvider";
 import { ServicesProvider, type Services } from "@/device/services";
 import { AppearanceProvider } from "@/modules/appearance/components/AppearanceProvider";
+import { DisplayBoundary } from "@/modules/transport/components/DisplayBoundary";
 import { useAppFonts } from "@/theme/fonts";
 
 import { SignedInProviders } from "./SignedInProviders";
@@ -52,7 +53,12 @@ function AccountBoundary({ routes, initialUrl }: RouterProps): ReactElement {
 function StartupGate(props: RouterProps): ReactElement | null {
   const areFontsReady = useAppFonts();
   const isSessionRestored = useSessionStore((state) => state.isRestored);
-  return areFontsReady && isSessionRestored ? <AccountBoundary {...props} /> : null;
+  if (!areFontsReady || !isSessionRestored) return null;
+  return (
+    <DisplayBoundary>
+      <AccountBoundary {...props} />
+    </DisplayBoundary>
+  );
 }
 
 export function AppRoot({

@@ -1,5 +1,6 @@
 import type { Route } from "@/api/schema";
 import type { PickerOption } from "@/components/form/pickerOptions";
+import { formatCount } from "@/components/formatCount";
 
 export function formatBusName(number: string): string {
   return `Bus ${number}`;
@@ -13,4 +14,9 @@ export function formatEndStops({ stops }: Route): string {
 
 export function toRouteOption(route: Route): PickerOption {
   return { value: route.id, label: route.name, description: formatEndStops(route) };
+}
+
+/** "2 buses · 48 students" */
+export function describeRoute({ buses, studentCount }: Route): string {
+  return `${formatCount(buses.length, "bus", "buses")} · ${formatCount(studentCount, "student")}`;
 }

@@ -1,0 +1,1 @@
+export { BusCodeScreen as default } from "@/modules/transport/screens/BusCodeScreen";

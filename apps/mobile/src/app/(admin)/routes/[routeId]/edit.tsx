@@ -1,0 +1,1 @@
+export { EditRouteScreen as default } from "@/modules/transport/screens/EditRouteScreen";

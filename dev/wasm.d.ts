@@ -1,0 +1,5 @@
+/** Metro bundles a WebAssembly file as an asset, which `Asset.fromModule` resolves. */
+declare module "*.wasm" {
+  const asset: number | string;
+  export default asset;
+}
