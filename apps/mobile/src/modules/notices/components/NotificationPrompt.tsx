@@ -8,13 +8,18 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useServices } from "@/device/services";
 import { NOT_PERSISTED } from "@/sync/queryPersistence";
+import { addDays } from "@/time/calendar";
+import { useToday } from "@/time/hooks";
 
-const DISMISSED_KEY = "notices.isPromptDismissed";
+const HIDDEN_UNTIL_KEY = "notices.promptHiddenUntil";
+const DISMISSAL_DAYS = 30;
 
 /** Explains notifications before the system asks for the permission, which it does only once. */
 export function NotificationPrompt(): ReactElement | null {
   const { keyValueStore, notifications } = useServices();
-  const [isDismissed, setIsDismissed] = useState(keyValueStore.getItem(DISMISSED_KEY) !== null);
+  const today = useToday();
+  const [hiddenUntil, setHiddenUntil] = useState(() => keyValueStore.getItem(HIDDEN_UNTIL_KEY));
+  const isDismissed = hiddenUntil !== null && today < hiddenUntil;
   // As a query, the permission is read again on returning from the system settings.
   const { data: permission, refetch } = useQuery({
     queryKey: ["notificationPermission"],
@@ -30,8 +35,9 @@ export function NotificationPrompt(): ReactElement | null {
     await refetch();
   };
   const dismissPrompt = (): void => {
-    keyValueStore.setItem(DISMISSED_KEY, "true");
-    setIsDismissed(true);
+    const date = addDays(today, DISMISSAL_DAYS);
+    keyValueStore.setItem(HIDDEN_UNTIL_KEY, date);
+    setHiddenUntil(date);
   };
 
   return (
