@@ -19,6 +19,8 @@ pub struct Overlap {
     other_slot_id: Uuid,
     other_course_code: String,
     other_course_title: String,
+    /// Set when the two courses belong to different terms.
+    other_term_name: Option<String>,
     day: i32,
     /// Set when the conflict exists on one date only.
     date: Option<NaiveDate>,
@@ -40,8 +42,9 @@ impl From<Overlap> for ApiError {
         let section = overlap.section_name.map(|name| format!("section {name}"));
         let resources: Vec<String> = [room, overlap.faculty_name, section].into_iter().flatten().collect();
         let day = overlap.date.map_or_else(|| format_weekday(overlap.day).to_owned(), format_date);
+        let term = overlap.other_term_name.map(|name| format!(", {name}")).unwrap_or_default();
         let title = format!(
-            "{} would overlap {} ({}) on {day}, {}–{}. Already booked: {}.",
+            "{} would overlap {} ({}{term}) on {day}, {}–{}. Already booked: {}.",
             overlap.course_code,
             overlap.other_course_title,
             overlap.other_course_code,
@@ -115,13 +118,21 @@ pub async fn list_overlaps(
            ), other_periods AS MATERIALIZED (
                SELECT p.* FROM (SELECT DISTINCT date FROM own_periods) d, list_periods($1, d.date, d.date) p
                WHERE p.is_held
+           ), slot_pairs AS (
+               SELECT a.id AS slot_id, b.id AS other_slot_id FROM slots a JOIN slots b USING (faculty_id, day)
+               WHERE a.id = ANY($2) AND b.times && a.times
+               UNION
+               SELECT a.id, b.id FROM slots a JOIN slots b USING (tenant_id, day)
+               WHERE a.id = ANY($2) AND b.times && a.times AND lower(b.room) = lower(a.room)
+               UNION
+               SELECT a.slot_id, b.slot_id FROM slot_sections a JOIN slot_sections b USING (section_id, day)
+               WHERE a.slot_id = ANY($2) AND b.times && a.times
            ), simultaneous AS (
                SELECT a.id AS slot_id, a.course_id, a.room, a.faculty_id,
                       b.id AS other_slot_id, b.course_id AS other_course_id, b.room AS other_room,
                       b.faculty_id AS other_faculty_id, b.day, NULL::date AS date, b.times
-               FROM slots a
-               JOIN slots b ON b.tenant_id = $1 AND b.day = a.day AND b.times && a.times AND b.period && a.period
-               WHERE a.id = ANY($2) AND b.id <> a.id
+               FROM slot_pairs p JOIN slots a ON a.id = p.slot_id JOIN slots b ON b.id = p.other_slot_id
+               WHERE b.id <> a.id AND b.period && a.period
                UNION ALL
                SELECT a.slot_id, a.course_id, a.room, a.faculty_id,
                       b.slot_id, b.course_id, b.room, b.faculty_id, date_part('isodow', b.date)::integer, b.date, b.times
@@ -136,7 +147,9 @@ pub async fn list_overlaps(
            )
            SELECT DISTINCT ON (o.slot_id)
                   o.slot_id AS "slot_id!", c.code AS course_code, o.other_slot_id AS "other_slot_id!",
-                  other.code AS other_course_code, other.title AS other_course_title, o.day AS "day!", o.date,
+                  other.code AS other_course_code,
+                  (SELECT name FROM terms WHERE id = other.term_id AND id IS DISTINCT FROM c.term_id) AS other_term_name,
+                  other.title AS other_course_title, o.day AS "day!", o.date,
                   lower(o.times) AS "start!", upper(o.times) AS "end!",
                   CASE WHEN o.has_same_room THEN o.other_room END AS room,
                   (SELECT name FROM users WHERE id = o.faculty_id AND id = o.other_faculty_id) AS faculty_name,

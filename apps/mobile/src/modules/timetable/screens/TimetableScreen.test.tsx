@@ -2,7 +2,8 @@ import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin, faculty, student } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
 import { createChange, createPeriod } from "@test/timetableFixtures";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import type { Period } from "@/api/schema";
 
@@ -22,6 +23,22 @@ test("marks the class in progress by the tenant's clock", async () => {
   await renderApp({ server: createServer(), user: student, url: "/timetable" });
 
   expect(await screen.findByText("Now")).toBeOnTheScreen();
+});
+
+test("moves on at the tenant's midnight without the server", async () => {
+  const server = createServer([
+    createPeriod(),
+    createPeriod({ date: "2027-01-12", room: "A-110" }),
+  ]);
+  const addListener = jest.spyOn(AppState, "addEventListener");
+  const { services } = await renderApp({ server, user: student, url: "/timetable" });
+  await screen.findByText("B-204");
+  server.setReachable(false);
+
+  services.clock.set(new Date("2027-01-12T00:00:00+05:30"));
+  act(() => addListener.mock.calls.forEach(([, listener]) => listener("background")));
+
+  expect(await screen.findByText("A-110")).toBeOnTheScreen();
 });
 
 test("opens the date of the route", async () => {
