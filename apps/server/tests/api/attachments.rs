@@ -37,7 +37,7 @@ fn count_stored_files(college: &College) -> usize {
     college.app.storage_directory.path().join(college.id.to_string()).read_dir().unwrap().count()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn sideways_photo_is_served_upright(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -46,7 +46,7 @@ async fn sideways_photo_is_served_upright(pool: PgPool) {
     assert_eq!(image::load_from_memory(&served).unwrap().dimensions(), (20, 40));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn metadata_is_removed(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -55,7 +55,7 @@ async fn metadata_is_removed(pool: PgPool) {
     assert!(!String::from_utf8_lossy(&served).contains("12.97N"));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn thumbnail_keeps_the_aspect_ratio(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -65,7 +65,7 @@ async fn thumbnail_keeps_the_aspect_ratio(pool: PgPool) {
     assert_eq!(image::load_from_memory(&served).unwrap().dimensions(), (400, 50));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn transparent_background_becomes_white(pool: PgPool) {
     let college = College::new(pool).await;
     let mut png = std::io::Cursor::new(Vec::new());
@@ -76,7 +76,7 @@ async fn transparent_background_becomes_white(pool: PgPool) {
     assert_eq!(image::load_from_memory(&served).unwrap().get_pixel(4, 4).0, [255; 4]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn size_limit_is_exactly_ten_mebibytes(pool: PgPool) {
     let college = College::new(pool).await;
     let mut file = build_photo(8, 8, ImageFormat::Jpeg);
@@ -88,7 +88,7 @@ async fn size_limit_is_exactly_ten_mebibytes(pool: PgPool) {
     college.admin.post_file("/attachments", file).await.assert_problem(413, "attachment_too_large");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn file_that_is_not_a_photo_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -97,7 +97,7 @@ async fn file_that_is_not_a_photo_is_refused(pool: PgPool) {
     response.assert_problem(422, "unsupported_attachment");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn truncated_photo_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
     for format in [ImageFormat::Jpeg, ImageFormat::Png, ImageFormat::WebP] {
@@ -108,7 +108,7 @@ async fn truncated_photo_is_refused(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn absurd_dimensions_are_refused(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -117,7 +117,7 @@ async fn absurd_dimensions_are_refused(pool: PgPool) {
     response.assert_problem(413, "attachment_too_large");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn repeated_upload_keeps_the_first_photo(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.admin.upload_photo().await;
@@ -129,7 +129,7 @@ async fn repeated_upload_keeps_the_first_photo(pool: PgPool) {
     assert_eq!(download_photo(&college.admin, id).await.into_bytes(), first_photo);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn submission_photo_is_visible_only_to_its_author_and_the_course_staff(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -149,7 +149,7 @@ async fn submission_photo_is_visible_only_to_its_author_and_the_course_staff(poo
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn content_photo_is_visible_only_within_its_course(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -161,7 +161,7 @@ async fn content_photo_is_visible_only_within_its_course(pool: PgPool) {
     download_photo(&other_class.student, id).await.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_users_upload_cannot_be_attached(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -172,7 +172,7 @@ async fn another_users_upload_cannot_be_attached(pool: PgPool) {
     class.student.post("/submissions", work).await.assert_problem(422, "attachment_missing");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn unavailable_store_is_a_clear_error(pool: PgPool) {
     let college = College::new(pool).await;
     // A file in place of the tenant's directory makes every write fail.
@@ -183,7 +183,7 @@ async fn unavailable_store_is_a_clear_error(pool: PgPool) {
     response.assert_problem(503, "storage_unavailable");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn cleanup_removes_only_old_unreferenced_photos(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

@@ -9,7 +9,7 @@ async fn list_titles(class: &Class) -> Vec<Value> {
     items.iter().map(|item| item["title"].clone()).collect()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_items_are_appended(pool: PgPool) {
     let class = College::new(pool).await.create_class("CS301").await;
 
@@ -19,7 +19,7 @@ async fn new_items_are_appended(pool: PgPool) {
     assert_eq!(list_titles(&class).await, ["Processes", "Paging"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_item_notifies_the_students(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -29,7 +29,7 @@ async fn new_item_notifies_the_students(pool: PgPool) {
     assert_eq!(college.list_notice_titles(&class.student).await, ["New in CS301 course"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn reordering_ignores_deleted_items_and_keeps_unlisted_ones(pool: PgPool) {
     let class = College::new(pool).await.create_class("CS301").await;
     let first_id = class.create_content("First", &[]).await;
@@ -42,7 +42,7 @@ async fn reordering_ignores_deleted_items_and_keeps_unlisted_ones(pool: PgPool) 
     assert_eq!(list_titles(&class).await, ["Last", "First", "Unlisted"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn edit_from_a_stale_version_conflicts(pool: PgPool) {
     let class = College::new(pool).await.create_class("CS301").await;
     let path = format!("/content/{}", class.create_content("Paging", &[]).await);
@@ -54,7 +54,7 @@ async fn edit_from_a_stale_version_conflicts(pool: PgPool) {
     response.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn editor_can_keep_photos_that_a_colleague_uploaded(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -67,7 +67,7 @@ async fn editor_can_keep_photos_that_a_colleague_uploaded(pool: PgPool) {
     assert_eq!(item["attachmentIds"], json!([added_id, kept_id]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_of_another_course_cannot_delete_an_item(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.create_class("CS301").await.create_content("Paging", &[]).await;
@@ -76,7 +76,7 @@ async fn faculty_of_another_course_cannot_delete_an_item(pool: PgPool) {
     other_faculty.delete(&format!("/content/{id}")).await.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deleted_item_leaves_the_list(pool: PgPool) {
     let class = College::new(pool).await.create_class("CS301").await;
     let id = class.create_content("Paging", &[]).await;

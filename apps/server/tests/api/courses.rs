@@ -16,7 +16,7 @@ async fn list_codes(user: &TestUser, query: &str) -> Vec<Value> {
         .collect()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn created_course_carries_the_names_that_screens_show(pool: PgPool) {
     let college = College::new(pool).await;
     let faculty = college.create_user("faculty", "Meera Nair").await;
@@ -33,7 +33,7 @@ async fn created_course_carries_the_names_that_screens_show(pool: PgPool) {
     assert_eq!(course["termName"], "Spring 2027");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_and_students_list_only_their_own_courses(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -43,7 +43,7 @@ async fn faculty_and_students_list_only_their_own_courses(pool: PgPool) {
     assert_eq!(list_codes(&class.student, "").await, ["CS301"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn ended_course_is_listed_only_on_request(pool: PgPool) {
     let college = College::new(pool).await;
     let class = create_scheduled_class(&college, "CS301", create_spring_term(&college).await).await;
@@ -54,7 +54,7 @@ async fn ended_course_is_listed_only_on_request(pool: PgPool) {
     assert_eq!(list_codes(&class.student, "scope=past").await, ["CS301"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_of_a_former_section_is_past_for_the_student(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -66,7 +66,7 @@ async fn course_of_a_former_section_is_past_for_the_student(pool: PgPool) {
     assert_eq!(course["status"], "past");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn list_filters_by_search_section_and_faculty(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -81,7 +81,7 @@ async fn list_filters_by_search_section_and_faculty(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn courses_are_paged_in_natural_order(pool: PgPool) {
     let college = College::new(pool).await;
     for code in ["CS10", "CS2", "CS1"] {
@@ -94,7 +94,7 @@ async fn courses_are_paged_in_natural_order(pool: PgPool) {
     assert_eq!(list_codes(&college.admin, &query).await, ["CS10"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_cannot_read_another_course(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -103,7 +103,7 @@ async fn student_cannot_read_another_course(pool: PgPool) {
     class.student.get(&format!("/courses/{other_course_id}")).await.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_change_their_course(pool: PgPool) {
     let class = College::new(pool).await.create_class("CS301").await;
 
@@ -113,7 +113,7 @@ async fn faculty_cannot_change_their_course(pool: PgPool) {
     response.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn code_is_unique_only_within_a_term(pool: PgPool) {
     let college = College::new(pool).await;
     set_term(&college, college.create_course("CS301", &[], &[]).await, create_spring_term(&college).await)
@@ -127,7 +127,7 @@ async fn code_is_unique_only_within_a_term(pool: PgPool) {
     assert!(response.assert_problem(422, "duplicate_value")["fieldErrors"]["code"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_cannot_be_faculty_of_a_course(pool: PgPool) {
     let college = College::new(pool).await;
     let student = college.create_user("student", "Asha Rao").await;
@@ -138,7 +138,7 @@ async fn student_cannot_be_faculty_of_a_course(pool: PgPool) {
     assert!(response.assert_problem(422, "validation_failed")["fieldErrors"]["facultyIds"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_tenants_ids_are_not_found(pool: PgPool) {
     let college = College::new(pool).await;
     let other_college = college.app.create_college("HIT").await;
@@ -155,7 +155,7 @@ async fn another_tenants_ids_are_not_found(pool: PgPool) {
     other_college.admin.get(&path).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn update_keeps_the_fields_that_it_omits(pool: PgPool) {
     let college = College::new(pool).await;
     let class = create_scheduled_class(&college, "CS301", create_spring_term(&college).await).await;
@@ -170,7 +170,7 @@ async fn update_keeps_the_fields_that_it_omits(pool: PgPool) {
     assert_eq!(course["facultyIds"], json!([class.faculty.id]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_update_from_a_stale_version_conflicts(pool: PgPool) {
     let college = College::new(pool).await;
     let path = format!("/courses/{}", college.create_course("CS301", &[], &[]).await);
@@ -181,7 +181,7 @@ async fn course_update_from_a_stale_version_conflicts(pool: PgPool) {
     college.admin.patch(&path, body).await.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_or_section_with_slots_cannot_be_removed(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -196,7 +196,7 @@ async fn faculty_or_section_with_slots_cannot_be_removed(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn removing_the_term_is_refused_if_slots_would_overlap(pool: PgPool) {
     let college = College::new(pool).await;
     let class = create_scheduled_class(&college, "CS301", create_spring_term(&college).await).await;
@@ -208,7 +208,7 @@ async fn removing_the_term_is_refused_if_slots_would_overlap(pool: PgPool) {
     assert!(response.assert_problem(422, "slot_overlap")["title"].as_str().unwrap().contains("CS401"));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_with_assignments_cannot_be_deleted(pool: PgPool) {
     let college = College::new(pool.clone()).await;
     let class = college.create_class("CS301").await;
@@ -228,7 +228,7 @@ async fn course_with_assignments_cannot_be_deleted(pool: PgPool) {
     response.assert_problem(422, "course_has_assignments");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deleting_a_course_removes_its_slots_and_content(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -242,7 +242,7 @@ async fn deleting_a_course_removes_its_slots_and_content(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deleting_a_course_keeps_its_attendance(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

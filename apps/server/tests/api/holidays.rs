@@ -25,7 +25,7 @@ async fn get_version(college: &College) -> Value {
     college.admin.get("/holidays/version").await.get_body()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_gets_the_holidays_of_the_tenants_country(pool: PgPool) {
     let college = College::new(pool).await;
     let student = college.create_user("student", "Asha Rao").await;
@@ -37,7 +37,7 @@ async fn student_gets_the_holidays_of_the_tenants_country(pool: PgPool) {
     assert_eq!(holidays[0], expected);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn region_adds_its_own_holidays(pool: PgPool) {
     let college = College::new(pool).await;
     assert!(list_dates(&college, 2027, "Maharashtra Day").await.is_empty());
@@ -47,21 +47,21 @@ async fn region_adds_its_own_holidays(pool: PgPool) {
     assert_eq!(list_dates(&college, 2027, "Maharashtra Day").await, ["2027-05-01"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn year_outside_the_bundled_data_has_no_holidays(pool: PgPool) {
     let college = College::new(pool).await;
 
     assert!(college.admin.get("/holidays?year=2060").await.get_items().is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn unsupported_year_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
 
     college.admin.get("/holidays?year=2147483647").await.assert_problem(422, "validation_failed");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn countries_have_names(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -70,7 +70,7 @@ async fn countries_have_names(pool: PgPool) {
     assert!(countries.contains(&json!({"code": "IN", "name": "India"})));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn regions_have_names(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -79,7 +79,7 @@ async fn regions_have_names(pool: PgPool) {
     assert!(regions.contains(&json!({"code": "TS", "name": "Telangana"})));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn closure_marks_each_of_its_days_in_the_year(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -88,7 +88,7 @@ async fn closure_marks_each_of_its_days_in_the_year(pool: PgPool) {
     assert_eq!(list_dates(&college, 2027, "Winter break").await, ["2027-01-01", "2027-01-02"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn closure_longer_than_366_days_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
     let path = create_closure(&college, "2027-01-01", "2027-01-02").await;
@@ -98,7 +98,7 @@ async fn closure_longer_than_366_days_is_refused(pool: PgPool) {
     assert!(response.assert_problem(422, "validation_failed")["fieldErrors"]["endsOn"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_tenants_closure_is_not_found(pool: PgPool) {
     let college = College::new(pool).await;
     let other_college = college.app.create_college("HIT").await;
@@ -107,7 +107,7 @@ async fn another_tenants_closure_is_not_found(pool: PgPool) {
     other_college.admin.delete(&path).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_correct_a_holiday(pool: PgPool) {
     let college = College::new(pool).await;
     let faculty = college.create_user("faculty", "Meera Nair").await;
@@ -115,7 +115,7 @@ async fn faculty_cannot_correct_a_holiday(pool: PgPool) {
     faculty.put(DIWALI_PATH, json!({"date": null, "name": "Diwali"})).await.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn correction_moves_the_holiday(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -124,7 +124,7 @@ async fn correction_moves_the_holiday(pool: PgPool) {
     assert_eq!(list_dates(&college, 2027, "Diwali").await, ["2027-10-28"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn correction_moves_a_holiday_into_another_year(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -137,7 +137,7 @@ async fn correction_moves_a_holiday_into_another_year(pool: PgPool) {
     assert_eq!(list_dates(&college, 2028, "Deepavali").await, ["2028-01-03"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn removed_holiday_leaves_the_list(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -146,7 +146,7 @@ async fn removed_holiday_leaves_the_list(pool: PgPool) {
     assert!(list_dates(&college, 2027, "Diwali").await.is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn correction_does_not_affect_another_tenant(pool: PgPool) {
     let college = College::new(pool).await;
     let other_college = college.app.create_college("HIT").await;
@@ -156,7 +156,7 @@ async fn correction_does_not_affect_another_tenant(pool: PgPool) {
     assert_eq!(list_dates(&other_college, 2027, "Diwali").await, ["2027-10-29"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn correction_from_a_stale_version_conflicts(pool: PgPool) {
     let college = College::new(pool).await;
     let body = json!({"date": null, "name": "Diwali", "baseUpdatedAt": "1970-01-01T00:00:00Z"});
@@ -165,7 +165,7 @@ async fn correction_from_a_stale_version_conflicts(pool: PgPool) {
     college.admin.put(DIWALI_PATH, body).await.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn date_without_a_holiday_cannot_be_corrected(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -175,7 +175,7 @@ async fn date_without_a_holiday_cannot_be_corrected(pool: PgPool) {
     response.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn version_changes_when_a_closure_is_deleted(pool: PgPool) {
     let college = College::new(pool).await;
     let path = create_closure(&college, "2027-01-01", "2027-01-02").await;
@@ -186,7 +186,7 @@ async fn version_changes_when_a_closure_is_deleted(pool: PgPool) {
     assert_ne!(get_version(&college).await, version);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn version_changes_with_a_correction(pool: PgPool) {
     let college = College::new(pool).await;
     let version = get_version(&college).await;
@@ -196,7 +196,7 @@ async fn version_changes_with_a_correction(pool: PgPool) {
     assert_ne!(get_version(&college).await, version);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn version_changes_with_the_region(pool: PgPool) {
     let college = College::new(pool).await;
     let version = get_version(&college).await;
@@ -206,7 +206,7 @@ async fn version_changes_with_the_region(pool: PgPool) {
     assert_ne!(get_version(&college).await, version);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn non_teaching_dates_list_a_holiday_inside_a_closure_once(pool: PgPool) {
     let college = College::new(pool.clone()).await;
     create_closure(&college, "2027-01-25", "2027-01-26").await;

@@ -29,7 +29,7 @@ async fn mark_monday(class: &Class, status: &str) {
     class.faculty.put("/attendance/sheet", sheet).await.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn fresh_tenant_shows_zeros(pool: PgPool) {
     let college = College::new(pool).await;
     college.app.create_college("HCI").await.create_class("CS301").await;
@@ -42,7 +42,7 @@ async fn fresh_tenant_shows_zeros(pool: PgPool) {
     assert_eq!(home["counts"], expected_counts);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn today_follows_the_tenants_time_zone(pool: PgPool) {
     let (college, class) = create_scheduled_class(pool).await;
     college.app.clock.set_time("2027-01-17T19:00:00Z");
@@ -52,7 +52,7 @@ async fn today_follows_the_tenants_time_zone(pool: PgPool) {
     assert_eq!((&home["date"], &home["periods"][0]["start"]), (&json!("2027-01-18"), &json!("09:00")));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_sees_the_percentage_by_course(pool: PgPool) {
     let (_, class) = create_scheduled_class(pool).await;
 
@@ -61,7 +61,7 @@ async fn student_sees_the_percentage_by_course(pool: PgPool) {
     assert_eq!(get_home(&class.student).await["attendance"][0]["percentage"], 100.0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn submitted_work_is_no_longer_due(pool: PgPool) {
     let (_, class) = create_scheduled_class(pool).await;
     class.student.submit_work(class.create_assignment().await, &[]).await;
@@ -73,7 +73,7 @@ async fn submitted_work_is_no_longer_due(pool: PgPool) {
     assert_eq!(due_ids, [&json!(open_id)]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn latest_content_is_from_the_students_own_courses(pool: PgPool) {
     let (college, class) = create_scheduled_class(pool).await;
     class.create_content("Paging", &[]).await;
@@ -86,7 +86,7 @@ async fn latest_content_is_from_the_students_own_courses(pool: PgPool) {
     assert_eq!(titles, ["Paging"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_see_submissions_to_grade(pool: PgPool) {
     let (_, class) = create_scheduled_class(pool).await;
     class.student.submit_work(class.create_assignment().await, &[]).await;
@@ -96,7 +96,7 @@ async fn faculty_see_submissions_to_grade(pool: PgPool) {
     assert_eq!((&pending["submittedCount"], &pending["gradedCount"]), (&json!(1), &json!(0)));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_see_an_unmarked_class_with_its_deadline(pool: PgPool) {
     let (college, class) = create_scheduled_class(pool).await;
     college.app.clock.set_time(TUESDAY_MORNING);
@@ -106,7 +106,7 @@ async fn faculty_see_an_unmarked_class_with_its_deadline(pool: PgPool) {
     assert_eq!((&unmarked["date"], &unmarked["editableUntil"]), (&json!("2027-01-11"), &json!("2027-01-18")));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marking_a_class_clears_it_from_the_admins_count(pool: PgPool) {
     let (college, class) = create_scheduled_class(pool).await;
     college.app.clock.set_time(TUESDAY_MORNING);
@@ -117,7 +117,7 @@ async fn marking_a_class_clears_it_from_the_admins_count(pool: PgPool) {
     assert_eq!(get_home(&college.admin).await["unmarkedClassCount"], 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn class_during_a_closure_is_not_unmarked(pool: PgPool) {
     let (college, class) = create_scheduled_class(pool).await;
     let closure = json!({"name": "Sports day", "startsOn": "2027-01-11", "endsOn": "2027-01-11"});
@@ -127,7 +127,7 @@ async fn class_during_a_closure_is_not_unmarked(pool: PgPool) {
     assert_eq!(get_home(&class.faculty).await["unmarkedClasses"], json!([]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn admin_sees_how_many_students_are_below_the_minimum(pool: PgPool) {
     let (college, class) = create_scheduled_class(pool).await;
 

@@ -8,7 +8,7 @@ async fn post_section(user: &TestUser, key: &str, name: &str, year: i32) -> Test
     user.post("/sections", json!({"name": name, "year": year})).add_header("idempotency-key", key).await
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn replay_returns_the_first_result(pool: PgPool) {
     let college = College::new(pool).await;
     let first = post_section(&college.admin, "key-1", "CSE 3A", 3).await;
@@ -18,7 +18,7 @@ async fn replay_returns_the_first_result(pool: PgPool) {
     assert_eq!((replay.status_code(), replay.get_body()), (first.status_code(), first.get_body()));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn replay_changes_nothing_even_if_the_write_would_succeed_again(pool: PgPool) {
     let college = College::new(pool).await;
     let id = post_section(&college.admin, "key-1", "CSE 3A", 3).await.get_id();
@@ -29,7 +29,7 @@ async fn replay_changes_nothing_even_if_the_write_would_succeed_again(pool: PgPo
     assert!(college.admin.get("/sections").await.get_items().is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn concurrent_attempts_get_the_same_record(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -41,7 +41,7 @@ async fn concurrent_attempts_get_the_same_record(pool: PgPool) {
     assert_eq!(first.get_id(), second.get_id());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn same_key_with_another_body_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
     post_section(&college.admin, "key-1", "CSE 3A", 3).await.assert_status_success();
@@ -51,7 +51,7 @@ async fn same_key_with_another_body_is_refused(pool: PgPool) {
     response.assert_problem(422, "idempotency_key_reused");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn failure_does_not_use_up_the_key(pool: PgPool) {
     let college = College::new(pool).await;
     post_section(&college.admin, "key-1", "CSE 3A", 0).await.assert_problem(422, "validation_failed");
@@ -59,7 +59,7 @@ async fn failure_does_not_use_up_the_key(pool: PgPool) {
     post_section(&college.admin, "key-1", "CSE 3A", 3).await.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn keys_belong_to_one_user(pool: PgPool) {
     let college = College::new(pool).await;
     let other_admin = college.create_user("admin", "Sam Thomas").await;

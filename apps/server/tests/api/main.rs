@@ -23,3 +23,5 @@ mod terms;
 mod timetable;
 mod transport;
 mod users;
+
+use semestra_server::database::MIGRATOR;

@@ -3,7 +3,7 @@ use sqlx::PgPool;
 
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn sections_are_paged_in_natural_order(pool: PgPool) {
     let college = College::new(pool).await;
     for name in ["Batch 10", "Batch 2", "Batch 1"] {
@@ -18,7 +18,7 @@ async fn sections_are_paged_in_natural_order(pool: PgPool) {
     assert_eq!(second_page["nextCursor"], json!(null));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn search_treats_wildcards_as_text(pool: PgPool) {
     let college = College::new(pool).await;
     college.create_section("CSE 3A").await;
@@ -28,7 +28,7 @@ async fn search_treats_wildcards_as_text(pool: PgPool) {
     assert!(sections.is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn duplicate_name_is_a_field_error(pool: PgPool) {
     let college = College::new(pool).await;
     college.create_section("CSE 3A").await;
@@ -38,7 +38,7 @@ async fn duplicate_name_is_a_field_error(pool: PgPool) {
     assert!(response.assert_problem(422, "duplicate_value")["fieldErrors"]["name"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn update_from_a_stale_version_conflicts(pool: PgPool) {
     let college = College::new(pool).await;
     let path = format!("/sections/{}", college.create_section("CSE 3A").await);
@@ -50,7 +50,7 @@ async fn update_from_a_stale_version_conflicts(pool: PgPool) {
     response.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn section_with_members_cannot_be_deleted(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -60,7 +60,7 @@ async fn section_with_members_cannot_be_deleted(pool: PgPool) {
     response.assert_problem(422, "record_in_use");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deleted_section_leaves_the_list(pool: PgPool) {
     let college = College::new(pool).await;
     let section_id = college.create_section("CSE 3A").await;

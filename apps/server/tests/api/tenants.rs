@@ -29,7 +29,7 @@ async fn set_admin_password(app: &TestApp, tenant_id: &Value, setup_code: &Value
     app.server.post("/auth/set-password").json(&body).await.get_body()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn created_tenant_has_an_admin_with_a_setup_code(pool: PgPool) {
     let app = TestApp::new(pool);
 
@@ -39,7 +39,7 @@ async fn created_tenant_has_an_admin_with_a_setup_code(pool: PgPool) {
     assert_eq!(result["user"]["role"], "admin");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn directory_needs_no_sign_in(pool: PgPool) {
     let app = TestApp::new(pool);
     let created = get_command_result(&app, CREATE_TENANT);
@@ -53,7 +53,7 @@ async fn directory_needs_no_sign_in(pool: PgPool) {
     assert_eq!(tenants, [expected]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn duplicate_code_fails_the_command(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -63,7 +63,7 @@ async fn duplicate_code_fails_the_command(pool: PgPool) {
     assert!(String::from_utf8_lossy(&output.stderr).contains("Another institution has this code."));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn directory_entry_can_be_added_and_moved(pool: PgPool) {
     let app = TestApp::new(pool);
     let arguments = "add-directory-entry --id 00000000-0000-4000-8000-000000000001 --code HIT --name Hillcrest \
@@ -75,7 +75,7 @@ async fn directory_entry_can_be_added_and_moved(pool: PgPool) {
     assert_eq!(app.server.get("/tenants").await.get_items()[0]["apiBaseUrl"], "https://new.example");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deactivated_tenant_is_visible_only_to_the_operator(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -86,7 +86,7 @@ async fn deactivated_tenant_is_visible_only_to_the_operator(pool: PgPool) {
     assert_eq!(get_command_result(&college.app, "list-tenants")["items"][0]["active"], false);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn locked_out_admin_gets_a_new_code(pool: PgPool) {
     let app = TestApp::new(pool);
     let created = get_command_result(&app, CREATE_TENANT);
@@ -99,7 +99,7 @@ async fn locked_out_admin_gets_a_new_code(pool: PgPool) {
     );
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn admin_changes_the_settings(pool: PgPool) {
     let college = College::new(pool).await;
     let changes =
@@ -113,7 +113,7 @@ async fn admin_changes_the_settings(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn changing_the_country_clears_the_region(pool: PgPool) {
     let college = College::new(pool).await;
     college.admin.patch("/tenant", json!({"region": "KA"})).await.assert_status_ok();
@@ -123,7 +123,7 @@ async fn changing_the_country_clears_the_region(pool: PgPool) {
     assert_eq!(tenant["region"], json!(null));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn invalid_settings_are_field_errors(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -142,7 +142,7 @@ async fn invalid_settings_are_field_errors(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn time_zones_carry_their_current_offset(pool: PgPool) {
     let college = College::new(pool).await;
 

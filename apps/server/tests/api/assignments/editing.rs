@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{AFTER_DUE_TIME, create_assignment_fixture, put_grade};
 use crate::support::ResponseExt;
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn extending_the_due_time_clears_the_late_flag(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     college.app.clock.set_time(AFTER_DUE_TIME);
@@ -16,7 +16,7 @@ async fn extending_the_due_time_clears_the_late_flag(pool: PgPool) {
     assert_eq!(class.student.get(&path).await.get_body()["submission"]["late"], false);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn maximum_cannot_drop_below_awarded_marks(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     put_grade(&class, &class.student.submit_work(assignment_id, &[]).await, 7.5).await.assert_status_ok();
@@ -27,7 +27,7 @@ async fn maximum_cannot_drop_below_awarded_marks(pool: PgPool) {
     response.assert_problem(422, "marks_out_of_range");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn only_a_real_change_notifies_the_students(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
 
@@ -43,7 +43,7 @@ async fn only_a_real_change_notifies_the_students(pool: PgPool) {
     assert_eq!(titles, ["Assignment changed in CS301 course", "New assignment in CS301 course"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_can_delete_an_assignment_without_submissions(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
 
@@ -52,7 +52,7 @@ async fn faculty_can_delete_an_assignment_without_submissions(pool: PgPool) {
     assert!(class.student.get("/assignments").await.get_items().is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_delete_an_assignment_with_submissions(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     class.student.submit_work(assignment_id, &[]).await;
@@ -62,7 +62,7 @@ async fn faculty_cannot_delete_an_assignment_with_submissions(pool: PgPool) {
     response.assert_problem(422, "assignment_has_submissions");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn admin_must_confirm_the_current_number_of_submissions(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     class.student.submit_work(assignment_id, &[]).await;

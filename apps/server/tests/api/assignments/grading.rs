@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{create_assignment_fixture, put_grade};
 use crate::support::ResponseExt;
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marks_keep_two_decimals(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     let submission = class.student.submit_work(assignment_id, &[]).await;
@@ -14,7 +14,7 @@ async fn marks_keep_two_decimals(pool: PgPool) {
     assert_eq!((&graded["marks"], &graded["status"]), (&json!(7.35), &json!("graded")));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marks_outside_the_range_are_refused(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     let submission = class.student.submit_work(assignment_id, &[]).await;
@@ -24,7 +24,7 @@ async fn marks_outside_the_range_are_refused(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn third_decimal_is_refused_and_not_rounded(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     let submission = class.student.submit_work(assignment_id, &[]).await;
@@ -32,7 +32,7 @@ async fn third_decimal_is_refused_and_not_rounded(pool: PgPool) {
     put_grade(&class, &submission, 7.125).await.assert_problem(422, "validation_failed");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn grading_work_that_was_replaced_meanwhile_conflicts(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     let submission = class.student.submit_work(assignment_id, &[]).await;
@@ -41,7 +41,7 @@ async fn grading_work_that_was_replaced_meanwhile_conflicts(pool: PgPool) {
     put_grade(&class, &submission, 7.0).await.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn changed_marks_are_logged(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     let submission = class.student.submit_work(assignment_id, &[]).await;
@@ -58,7 +58,7 @@ async fn changed_marks_are_logged(pool: PgPool) {
     assert_eq!(json!(changes), json!([[null, "7"], ["7", "8.5"]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn saving_the_same_grade_twice_notifies_once(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     let graded =
@@ -70,7 +70,7 @@ async fn saving_the_same_grade_twice_notifies_once(pool: PgPool) {
     assert_eq!(titles, ["Graded: Paging exercises", "New assignment in CS301 course"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn roster_lists_who_has_and_has_not_submitted(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     college.create_student("Daniel Okafor", class.section_id).await;
@@ -83,7 +83,7 @@ async fn roster_lists_who_has_and_has_not_submitted(pool: PgPool) {
     assert_eq!(json!(states), json!([["Asha Rao", true], ["Daniel Okafor", false]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn progress_counts_a_student_who_submitted_and_then_left(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     let leaver = college.create_user("student", "Daniel Okafor").await;
@@ -96,7 +96,7 @@ async fn progress_counts_a_student_who_submitted_and_then_left(pool: PgPool) {
     assert_eq!(assignments[0]["progress"], json!({"studentCount": 2, "submittedCount": 1, "gradedCount": 0}));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn totals_cover_graded_work_only(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     put_grade(&class, &class.student.submit_work(assignment_id, &[]).await, 7.5).await.assert_status_ok();
@@ -108,7 +108,7 @@ async fn totals_cover_graded_work_only(pool: PgPool) {
     assert_eq!((&row["totalMarks"], &row["totalMaxMarks"]), (&json!(7.5), &json!(10)));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_sees_only_their_own_marks(pool: PgPool) {
     let (college, class, _) = create_assignment_fixture(pool).await;
     college.create_student("Daniel Okafor", class.section_id).await;

@@ -5,7 +5,7 @@ use uuid::Uuid;
 use super::{AFTER_DUE_TIME, create_assignment_fixture, put_grade};
 use crate::support::ResponseExt;
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn work_in_the_due_minute_is_on_time(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     college.app.clock.set_time("2027-01-12T23:59:59+05:30");
@@ -13,7 +13,7 @@ async fn work_in_the_due_minute_is_on_time(pool: PgPool) {
     assert_eq!(class.student.submit_work(assignment_id, &[]).await["late"], false);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn work_after_the_due_time_is_accepted_as_late(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     college.app.clock.set_time(AFTER_DUE_TIME);
@@ -21,7 +21,7 @@ async fn work_after_the_due_time_is_accepted_as_late(pool: PgPool) {
     assert_eq!(class.student.submit_work(assignment_id, &[]).await["late"], true);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn resubmission_replaces_the_photos_of_the_same_record(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     let (old_id, new_id) = (class.student.upload_photo().await, class.student.upload_photo().await);
@@ -32,7 +32,7 @@ async fn resubmission_replaces_the_photos_of_the_same_record(pool: PgPool) {
     assert_eq!((&second["id"], &second["attachmentIds"]), (&first["id"], &json!([new_id])));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn replacing_on_time_work_after_the_due_time_needs_confirmation(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     class.student.submit_work(assignment_id, &[]).await;
@@ -45,7 +45,7 @@ async fn replacing_on_time_work_after_the_due_time_needs_confirmation(pool: PgPo
     assert_eq!(class.student.post("/submissions", work).await.get_body()["late"], true);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn graded_work_cannot_be_replaced(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     put_grade(&class, &class.student.submit_work(assignment_id, &[]).await, 7.0).await.assert_status_ok();
@@ -56,7 +56,7 @@ async fn graded_work_cannot_be_replaced(pool: PgPool) {
     response.assert_problem(422, "already_graded");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn empty_work_is_refused(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
 
@@ -66,7 +66,7 @@ async fn empty_work_is_refused(pool: PgPool) {
     response.assert_problem(422, "validation_failed");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn sixth_photo_is_refused(pool: PgPool) {
     let (_, class, assignment_id) = create_assignment_fixture(pool).await;
     let attachment_ids = [(); 6].map(|()| Uuid::new_v4());
@@ -77,7 +77,7 @@ async fn sixth_photo_is_refused(pool: PgPool) {
     assert_eq!(problem["fieldErrors"]["attachmentIds"], "Attach 5 photos or fewer.");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_of_another_course_cannot_submit(pool: PgPool) {
     let (college, _, assignment_id) = create_assignment_fixture(pool).await;
     let outsider = college.create_class("CS302").await.student;
@@ -88,7 +88,7 @@ async fn student_of_another_course_cannot_submit(pool: PgPool) {
     response.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn list_shows_a_student_only_their_own_submission(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     college.create_student("Daniel Okafor", class.section_id).await.submit_work(assignment_id, &[]).await;
@@ -98,7 +98,7 @@ async fn list_shows_a_student_only_their_own_submission(pool: PgPool) {
     assert_eq!((&assignments[0]["submission"], &assignments[0]["progress"]), (&json!(null), &json!(null)));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_cohort_inherits_no_assignments_of_an_ended_term(pool: PgPool) {
     let (college, class, assignment_id) = create_assignment_fixture(pool).await;
     let term = json!({"name": "Winter", "startsOn": "2027-01-01", "endsOn": "2027-01-31"});

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{Sheet, TODAY, create_lab_section, get_values};
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn holds_only_the_callers_classes(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -16,7 +16,7 @@ async fn holds_only_the_callers_classes(pool: PgPool) {
     assert_eq!(get_values(&body["students"], "id"), json!([class.student.id]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_of_two_sections_is_sent_once(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -27,7 +27,7 @@ async fn student_of_two_sections_is_sent_once(pool: PgPool) {
     assert_eq!(get_values(&body["memberGroups"], "studentIndexes"), json!([[0], [0]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn holds_the_records_of_the_edit_window(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -40,7 +40,7 @@ async fn holds_the_records_of_the_edit_window(pool: PgPool) {
     assert_eq!(get_values(&body["recordGroups"], "date"), json!(["2027-01-04"]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn version_is_the_same_text_as_the_sheets(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{SHEET_PATH, Sheet, TODAY, create_lab_section, execute_sql, get_values};
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn unsaved_sheet_defaults_to_present(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -15,7 +15,7 @@ async fn unsaved_sheet_defaults_to_present(pool: PgPool) {
     assert_eq!(sheet["records"][0]["isSaved"], false);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn students_are_in_natural_roll_number_order_then_by_name(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -30,7 +30,7 @@ async fn students_are_in_natural_roll_number_order_then_by_name(pool: PgPool) {
     assert_eq!(get_values(&sheet["records"], "name"), json!(["1", "2", "10", "Aarav Shah", "Asha Rao"]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn members_are_those_of_the_sheet_date(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -42,7 +42,7 @@ async fn members_are_those_of_the_sheet_date(pool: PgPool) {
     assert_eq!(get_values(&sheet["records"], "name"), json!(["Asha Rao"]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn disabled_student_is_listed_only_where_recorded(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -55,7 +55,7 @@ async fn disabled_student_is_listed_only_where_recorded(pool: PgPool) {
     assert_eq!(Sheet::new(&class, TODAY).get_body(&class.faculty).await["records"], json!([]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn record_shows_on_every_sheet_that_lists_its_student(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -69,7 +69,7 @@ async fn record_shows_on_every_sheet_that_lists_its_student(pool: PgPool) {
     assert_eq!(lab_sheet["updatedAt"], saved["updatedAt"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn combined_sheet_lists_and_saves_each_student_once(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::{SHEET_PATH, Sheet, TODAY, create_lab_section};
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn saved_sheet_reads_back_unchanged(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -19,7 +19,7 @@ async fn saved_sheet_reads_back_unchanged(pool: PgPool) {
     assert_eq!(saved, sheet.get_body(&class.faculty).await);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_can_save_until_the_end_of_the_seventh_day(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -32,7 +32,7 @@ async fn faculty_can_save_until_the_end_of_the_seventh_day(pool: PgPool) {
         .assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_save_on_the_eighth_day(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -46,7 +46,7 @@ async fn faculty_cannot_save_on_the_eighth_day(pool: PgPool) {
     response.assert_problem(422, "edit_window_closed");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn admin_can_save_after_the_edit_window(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -59,7 +59,7 @@ async fn admin_can_save_after_the_edit_window(pool: PgPool) {
         .assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn future_date_is_refused_for_an_admin(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -73,7 +73,7 @@ async fn future_date_is_refused_for_an_admin(pool: PgPool) {
     response.assert_problem(422, "future_date");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn today_follows_the_tenant_time_zone(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -86,7 +86,7 @@ async fn today_follows_the_tenant_time_zone(pool: PgPool) {
         .assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn stale_version_conflicts(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -99,7 +99,7 @@ async fn stale_version_conflicts(pool: PgPool) {
     class.faculty.put(SHEET_PATH, input).await.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn one_of_two_concurrent_first_saves_conflicts(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -113,7 +113,7 @@ async fn one_of_two_concurrent_first_saves_conflicts(pool: PgPool) {
     assert_eq!(statuses, [200, 409]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn replay_returns_the_first_result(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -124,7 +124,7 @@ async fn replay_returns_the_first_result(pool: PgPool) {
     assert_eq!(send_request().await.get_body(), first);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn record_from_another_sheet_conflicts_with_a_first_save(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -137,7 +137,7 @@ async fn record_from_another_sheet_conflicts_with_a_first_save(pool: PgPool) {
     response.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn newer_record_is_accepted_only_when_it_matches_its_base(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -152,7 +152,7 @@ async fn newer_record_is_accepted_only_when_it_matches_its_base(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_outside_the_sheet_fails_the_whole_save(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -165,7 +165,7 @@ async fn student_outside_the_sheet_fails_the_whole_save(pool: PgPool) {
     assert_eq!(sheet.get_body(&class.faculty).await["updatedAt"], json!(null));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn repeated_student_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -175,7 +175,7 @@ async fn repeated_student_is_refused(pool: PgPool) {
     class.faculty.put(SHEET_PATH, input).await.assert_problem(422, "validation_failed");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn section_outside_the_course_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -184,7 +184,7 @@ async fn section_outside_the_course_is_refused(pool: PgPool) {
     class.faculty.put(SHEET_PATH, sheet.build_input(&[])).await.assert_problem(422, "validation_failed");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn only_staff_of_the_course_can_read_or_save(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -196,7 +196,7 @@ async fn only_staff_of_the_course_can_read_or_save(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn ids_of_another_tenant_are_not_found(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -212,7 +212,7 @@ async fn ids_of_another_tenant_are_not_found(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn omitted_note_is_kept(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -225,7 +225,7 @@ async fn omitted_note_is_kept(pool: PgPool) {
     assert_eq!(saved["records"][0]["note"], "Medical leave");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn null_removes_a_note(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -240,7 +240,7 @@ async fn null_removes_a_note(pool: PgPool) {
     assert_eq!(Sheet::new(&class, TODAY).get_body(&class.faculty).await["records"][0]["note"], json!(null));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn only_a_change_of_a_saved_status_is_logged(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{Sheet, TODAY, create_lab_section, execute_sql, get_values, save_history};
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn percentage_is_null_without_records(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -14,7 +14,7 @@ async fn percentage_is_null_without_records(pool: PgPool) {
     assert_eq!(items[0]["percentage"], json!(null));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_without_courses_has_an_empty_summary(pool: PgPool) {
     let college = College::new(pool).await;
     let student = college.create_user("student", "Omar Ali").await;
@@ -22,7 +22,7 @@ async fn student_without_courses_has_an_empty_summary(pool: PgPool) {
     assert!(student.get("/attendance/summary").await.get_items().is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn percentage_rounds_half_up(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -31,7 +31,7 @@ async fn percentage_rounds_half_up(pool: PgPool) {
     assert_eq!(class.student.get("/attendance/summary").await.get_items()[0]["percentage"], 6.3);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn fourteen_of_twenty_needs_four_more(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -43,7 +43,7 @@ async fn fourteen_of_twenty_needs_four_more(pool: PgPool) {
     assert_eq!(items[0]["classesToAttend"], 4);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn minimum_is_compared_with_the_exact_fraction(pool: PgPool) {
     let college = College::new(pool).await;
     let (percentage, is_below): (f64, bool) =
@@ -55,7 +55,7 @@ async fn minimum_is_compared_with_the_exact_fraction(pool: PgPool) {
     assert_eq!((percentage, is_below), (75.0, true));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn totals_follow_a_student_between_sections(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -73,7 +73,7 @@ async fn totals_follow_a_student_between_sections(pool: PgPool) {
     assert_eq!(get_values(&summary["items"], "percentage"), json!([83.3]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn past_course_is_listed_but_left_out_of_the_overall_totals(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -87,7 +87,7 @@ async fn past_course_is_listed_but_left_out_of_the_overall_totals(pool: PgPool) 
     assert_eq!(summary["overall"]["totalCount"], 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_see_only_their_own_courses(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -106,7 +106,7 @@ async fn faculty_see_only_their_own_courses(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn unrelated_users_cannot_see_a_student(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -121,7 +121,7 @@ async fn unrelated_users_cannot_see_a_student(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn records_are_paged_newest_first(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -136,7 +136,7 @@ async fn records_are_paged_newest_first(pool: PgPool) {
     assert_eq!(get_values(&second_page["items"], "status"), json!(["late"]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_lists_marked_and_unmarked_sections(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -148,7 +148,7 @@ async fn course_lists_marked_and_unmarked_sections(pool: PgPool) {
     assert_eq!(get_values(&body["sections"], "percentage"), json!([50.0, null]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_lists_the_students_of_a_section(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -161,7 +161,7 @@ async fn course_lists_the_students_of_a_section(pool: PgPool) {
     assert_eq!(get_values(&body["items"], "percentage"), json!([50.0, null]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_lists_the_marked_dates_of_a_section(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

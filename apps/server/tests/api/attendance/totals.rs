@@ -24,7 +24,7 @@ const COUNT_MISMATCHES: &str = "
     )
     SELECT count(*) FROM ((TABLE recount EXCEPT ALL TABLE stored) UNION ALL (TABLE stored EXCEPT ALL TABLE recount)) d";
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn totals_equal_a_recount_after_random_changes(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

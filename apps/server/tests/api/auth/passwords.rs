@@ -16,7 +16,7 @@ fn change_password(college: &College, tokens: &Value, current_password: &str) ->
         .json(&body)
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn setup_code_ignores_case_spaces_and_hyphens(pool: PgPool) {
     let college = College::new(pool).await;
     let code = college.issue_setup_code(college.add_invited_student().await).await;
@@ -26,7 +26,7 @@ async fn setup_code_ignores_case_spaces_and_hyphens(pool: PgPool) {
     assert_eq!(result["user"]["hasSignedIn"], true);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn setup_code_works_once(pool: PgPool) {
     let college = College::new(pool).await;
     let code = college.issue_setup_code(college.add_invited_student().await).await;
@@ -35,7 +35,7 @@ async fn setup_code_works_once(pool: PgPool) {
     college.set_password(&code, "another password").await.assert_problem(422, "invalid_setup_code");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn concurrent_uses_of_a_setup_code_succeed_once(pool: PgPool) {
     let college = College::new(pool).await;
     let code = college.issue_setup_code(college.add_invited_student().await).await;
@@ -46,7 +46,7 @@ async fn concurrent_uses_of_a_setup_code_succeed_once(pool: PgPool) {
     assert_ne!(first.status_code().is_success(), second.status_code().is_success());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn setup_code_expires_after_14_days(pool: PgPool) {
     let college = College::new(pool).await;
     let code = college.issue_setup_code(college.add_invited_student().await).await;
@@ -56,7 +56,7 @@ async fn setup_code_expires_after_14_days(pool: PgPool) {
     college.set_password(&code, PASSWORD).await.assert_problem(422, "invalid_setup_code");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_setup_code_cancels_the_previous_one(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.add_invited_student().await;
@@ -67,7 +67,7 @@ async fn new_setup_code_cancels_the_previous_one(pool: PgPool) {
     college.set_password(&previous_code, PASSWORD).await.assert_problem(422, "invalid_setup_code");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_users_setup_code_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_invited_student().await;
@@ -76,7 +76,7 @@ async fn another_users_setup_code_is_refused(pool: PgPool) {
     college.set_password(&admin_code, PASSWORD).await.assert_problem(422, "invalid_setup_code");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn short_password_is_a_field_error(pool: PgPool) {
     let college = College::new(pool).await;
     let code = college.issue_setup_code(college.add_invited_student().await).await;
@@ -86,7 +86,7 @@ async fn short_password_is_a_field_error(pool: PgPool) {
     assert_eq!(problem["fieldErrors"]["password"], "Use at least 8 characters.");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn setting_a_password_ends_other_sessions(pool: PgPool) {
     let college = College::new(pool).await;
     let (id, tokens) = college.add_student_with_password().await;
@@ -96,7 +96,7 @@ async fn setting_a_password_ends_other_sessions(pool: PgPool) {
     college.get_me(&tokens).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn changed_password_replaces_the_old_one(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, tokens) = college.add_student_with_password().await;
@@ -107,7 +107,7 @@ async fn changed_password_replaces_the_old_one(pool: PgPool) {
     college.sign_in(EMAIL, "a new password").await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn changing_a_password_ends_only_other_sessions(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, other_tokens) = college.add_student_with_password().await;
@@ -119,7 +119,7 @@ async fn changing_a_password_ends_only_other_sessions(pool: PgPool) {
     college.get_me(&other_tokens).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn wrong_current_password_is_a_field_error(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, tokens) = college.add_student_with_password().await;

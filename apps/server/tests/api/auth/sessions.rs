@@ -5,7 +5,7 @@ use sqlx::PgPool;
 
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn refresh_replaces_an_expired_access_token(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, tokens) = college.add_student_with_password().await;
@@ -17,7 +17,7 @@ async fn refresh_replaces_an_expired_access_token(pool: PgPool) {
     college.get_me(&next_tokens).await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn refresh_with_a_lost_response_can_be_repeated(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, tokens) = college.add_student_with_password().await;
@@ -29,7 +29,7 @@ async fn refresh_with_a_lost_response_can_be_repeated(pool: PgPool) {
     assert_eq!(next_tokens["refreshToken"], lost_tokens["refreshToken"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn refresh_token_ends_once_its_successor_is_used(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, tokens) = college.add_student_with_password().await;
@@ -40,7 +40,7 @@ async fn refresh_token_ends_once_its_successor_is_used(pool: PgPool) {
     college.refresh_session(&tokens).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn refresh_token_is_not_an_access_token(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, tokens) = college.add_student_with_password().await;
@@ -50,7 +50,7 @@ async fn refresh_token_is_not_an_access_token(pool: PgPool) {
     response.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn session_ends_after_90_idle_days(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, tokens) = college.add_student_with_password().await;
@@ -60,7 +60,7 @@ async fn session_ends_after_90_idle_days(pool: PgPool) {
     college.refresh_session(&tokens).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn sign_out_ends_both_tokens(pool: PgPool) {
     let college = College::new(pool).await;
     let (_, tokens) = college.add_student_with_password().await;
@@ -71,7 +71,7 @@ async fn sign_out_ends_both_tokens(pool: PgPool) {
     college.refresh_session(&tokens).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn disabling_applies_to_the_next_request(pool: PgPool) {
     let college = College::new(pool).await;
     let (id, tokens) = college.add_student_with_password().await;
@@ -82,7 +82,7 @@ async fn disabling_applies_to_the_next_request(pool: PgPool) {
     college.refresh_session(&tokens).await.assert_problem(403, "account_disabled");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn enabling_does_not_restore_old_sessions(pool: PgPool) {
     let college = College::new(pool).await;
     let (id, tokens) = college.add_student_with_password().await;
@@ -93,7 +93,7 @@ async fn enabling_does_not_restore_old_sessions(pool: PgPool) {
     college.refresh_session(&tokens).await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn cleanup_deletes_expired_codes_and_keeps_live_sessions(pool: PgPool) {
     let college = College::new(pool.clone()).await;
     let (id, tokens) = college.add_student_with_password().await;

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{EMAIL, PASSWORD};
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn email_is_trimmed_and_case_insensitive(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_student_with_password().await;
@@ -15,7 +15,7 @@ async fn email_is_trimmed_and_case_insensitive(pool: PgPool) {
     assert_eq!((&me["user"]["name"], &me["tenant"]["code"]), (&json!("Asha Rao"), &json!("RVC")));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn wrong_password_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_student_with_password().await;
@@ -23,7 +23,7 @@ async fn wrong_password_is_refused(pool: PgPool) {
     college.sign_in(EMAIL, "wrong password").await.assert_problem(401, "invalid_credentials");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn user_without_a_password_cannot_sign_in(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_invited_student().await;
@@ -31,7 +31,7 @@ async fn user_without_a_password_cannot_sign_in(pool: PgPool) {
     college.sign_in(EMAIL, "").await.assert_problem(401, "invalid_credentials");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn user_of_another_tenant_is_not_found(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_student_with_password().await;
@@ -42,7 +42,7 @@ async fn user_of_another_tenant_is_not_found(pool: PgPool) {
     assert_eq!(problem["title"], "Account not found at this institution.");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn disabled_is_revealed_only_after_the_correct_password(pool: PgPool) {
     let college = College::new(pool).await;
     let (id, _) = college.add_student_with_password().await;
@@ -52,7 +52,7 @@ async fn disabled_is_revealed_only_after_the_correct_password(pool: PgPool) {
     college.sign_in(EMAIL, PASSWORD).await.assert_problem(403, "account_disabled");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn password_is_stored_as_argon2id_with_owasp_parameters(pool: PgPool) {
     let college = College::new(pool.clone()).await;
     let (id, _) = college.add_student_with_password().await;

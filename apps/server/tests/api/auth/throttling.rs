@@ -24,7 +24,7 @@ async fn exhaust_attempts(college: &College, forwarded_for: &str) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn failed_sign_ins_block_the_correct_password_and_name_the_wait(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_student_with_password().await;
@@ -36,7 +36,7 @@ async fn failed_sign_ins_block_the_correct_password_and_name_the_wait(pool: PgPo
     assert_eq!(problem["title"], "Too many attempts. Try again in 12 minutes.");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn block_ends_after_15_minutes(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_student_with_password().await;
@@ -47,7 +47,7 @@ async fn block_ends_after_15_minutes(pool: PgPool) {
     college.sign_in(EMAIL, PASSWORD).await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn stranger_cannot_lock_the_owner_out(pool: PgPool) {
     let college = create_college_behind_proxy(pool).await;
     college.add_student_with_password().await;
@@ -57,7 +57,7 @@ async fn stranger_cannot_lock_the_owner_out(pool: PgPool) {
     sign_in_from(&college, "192.0.2.2", EMAIL, PASSWORD).await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn entries_that_the_client_prepends_are_ignored(pool: PgPool) {
     let college = create_college_behind_proxy(pool).await;
     exhaust_attempts(&college, "192.0.2.1").await;
@@ -67,7 +67,7 @@ async fn entries_that_the_client_prepends_are_ignored(pool: PgPool) {
     response.assert_problem(429, "rate_limited");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn ipv6_addresses_of_one_network_share_a_counter(pool: PgPool) {
     let college = create_college_behind_proxy(pool).await;
     exhaust_attempts(&college, "2001:db8::1").await;
@@ -75,7 +75,7 @@ async fn ipv6_addresses_of_one_network_share_a_counter(pool: PgPool) {
     sign_in_from(&college, "2001:db8::2", EMAIL, "wrong").await.assert_problem(429, "rate_limited");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn guesses_from_many_addresses_reach_the_account_limit(pool: PgPool) {
     let college = create_college_behind_proxy(pool).await;
     for host in 0..10 {
@@ -85,7 +85,7 @@ async fn guesses_from_many_addresses_reach_the_account_limit(pool: PgPool) {
     sign_in_from(&college, "192.0.2.200", EMAIL, "wrong").await.assert_problem(429, "rate_limited");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn other_accounts_at_the_same_address_are_not_blocked(pool: PgPool) {
     let college = College::new(pool).await;
     exhaust_attempts(&college, "192.0.2.1").await;
@@ -93,7 +93,7 @@ async fn other_accounts_at_the_same_address_are_not_blocked(pool: PgPool) {
     college.sign_in(&college.admin.email, "wrong").await.assert_problem(401, "invalid_credentials");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn parallel_guesses_cannot_outrun_the_limit(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_student_with_password().await;
@@ -104,7 +104,7 @@ async fn parallel_guesses_cannot_outrun_the_limit(pool: PgPool) {
     assert!((ATTEMPT_LIMIT..ATTEMPT_LIMIT + 4).contains(&verified_count), "{verified_count}");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn setup_code_guesses_are_throttled(pool: PgPool) {
     let college = College::new(pool).await;
     let code = college.issue_setup_code(college.add_invited_student().await).await;
@@ -115,7 +115,7 @@ async fn setup_code_guesses_are_throttled(pool: PgPool) {
     college.set_password(&code, PASSWORD).await.assert_problem(429, "rate_limited");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn setting_a_password_lifts_the_block(pool: PgPool) {
     let college = College::new(pool).await;
     let code = college.issue_setup_code(college.add_invited_student().await).await;

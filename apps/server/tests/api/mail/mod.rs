@@ -36,7 +36,7 @@ fn find_setup_code(message: &str) -> &str {
     message.lines().find_map(|line| line.strip_prefix("Setup code: ")).unwrap()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_user_is_mailed_a_working_code(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     tokio::spawn(run_mail_worker(college.app.state.clone()));
@@ -48,7 +48,7 @@ async fn new_user_is_mailed_a_working_code(pool: PgPool) {
     college.set_password(find_setup_code(&message), PASSWORD).await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn sent_mail_is_erased(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     college.add_invited_student().await;
@@ -58,7 +58,7 @@ async fn sent_mail_is_erased(pool: PgPool) {
     assert_eq!(count_outbox_rows(&college).await, 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn refused_mail_is_retried_after_a_minute(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     college.add_invited_student().await;
@@ -72,7 +72,7 @@ async fn refused_mail_is_retried_after_a_minute(pool: PgPool) {
     assert_eq!(deliver_mail(&college, &mut listener).await.len(), 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn mail_is_dropped_after_eight_attempts(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     college.add_invited_student().await;
@@ -87,7 +87,7 @@ async fn mail_is_dropped_after_eight_attempts(pool: PgPool) {
     assert_eq!(count_outbox_rows(&college).await, 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn concurrent_workers_send_each_message_once(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     for _ in 0..6 {
@@ -102,7 +102,7 @@ async fn concurrent_workers_send_each_message_once(pool: PgPool) {
     assert_eq!(listener.take_messages().len(), 6);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn showing_a_code_can_keep_the_mailed_invitation(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     let id = college.add_invited_student().await;
@@ -114,7 +114,7 @@ async fn showing_a_code_can_keep_the_mailed_invitation(pool: PgPool) {
     college.set_password(find_setup_code(message), PASSWORD).await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn changing_the_email_cancels_the_mailed_code(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     let user = json!({"role": "student", "name": "Asha Rao", "email": "mistyped@college.example"});
@@ -129,7 +129,7 @@ async fn changing_the_email_cancels_the_mailed_code(pool: PgPool) {
         .assert_problem(422, "invalid_setup_code");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn mailed_reset_sets_a_new_password(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     college.add_student_with_password().await;
@@ -141,7 +141,7 @@ async fn mailed_reset_sets_a_new_password(pool: PgPool) {
     college.sign_in(EMAIL, "a new password").await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn reset_code_expires_after_an_hour(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
     college.add_student_with_password().await;
@@ -156,7 +156,7 @@ async fn reset_code_expires_after_an_hour(pool: PgPool) {
         .assert_problem(422, "invalid_setup_code");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn reset_request_keeps_the_admins_code(pool: PgPool) {
     let (college, _listener) = create_college_with_smtp(pool).await;
     let admin_code = college.issue_setup_code(college.add_invited_student().await).await;
@@ -166,7 +166,7 @@ async fn reset_request_keeps_the_admins_code(pool: PgPool) {
     college.set_password(&admin_code, PASSWORD).await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn reset_for_an_unknown_email_sends_nothing(pool: PgPool) {
     let (college, mut listener) = create_college_with_smtp(pool).await;
 
@@ -175,7 +175,7 @@ async fn reset_for_an_unknown_email_sends_nothing(pool: PgPool) {
     assert!(deliver_mail(&college, &mut listener).await.is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn reset_requests_are_throttled(pool: PgPool) {
     let (college, _listener) = create_college_with_smtp(pool).await;
     for _ in 0..10 {
@@ -185,7 +185,7 @@ async fn reset_requests_are_throttled(pool: PgPool) {
     request_reset(&college, EMAIL).await.assert_problem(429, "rate_limited");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn reset_without_mail_points_to_the_admin(pool: PgPool) {
     let college = College::new(pool).await;
 
@@ -194,7 +194,7 @@ async fn reset_without_mail_points_to_the_admin(pool: PgPool) {
     assert!(problem["title"].as_str().unwrap().contains("Ask your admin"));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn mail_directory_receives_a_file_per_message(pool: PgPool) {
     let directory = tempfile::tempdir().unwrap();
     let app = TestApp::with_config(pool, |config| {

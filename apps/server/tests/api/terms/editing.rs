@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::fixtures::{create_autumn_term, create_scheduled_class, create_spring_term, create_term};
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn terms_are_listed_latest_first_with_their_status(pool: PgPool) {
     let college = College::new(pool).await;
     create_term(&college, "Winter", "2026-12-01", "2027-01-10").await;
@@ -17,7 +17,7 @@ async fn terms_are_listed_latest_first_with_their_status(pool: PgPool) {
     assert_eq!(statuses, ["upcoming", "current", "past"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn term_cannot_end_before_it_starts(pool: PgPool) {
     let college = College::new(pool).await;
     let term_id = create_spring_term(&college).await;
@@ -27,7 +27,7 @@ async fn term_cannot_end_before_it_starts(pool: PgPool) {
     assert!(response.assert_problem(422, "validation_failed")["fieldErrors"]["endsOn"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn duplicate_term_name_is_a_field_error(pool: PgPool) {
     let college = College::new(pool).await;
     create_spring_term(&college).await;
@@ -38,7 +38,7 @@ async fn duplicate_term_name_is_a_field_error(pool: PgPool) {
     assert!(response.assert_problem(422, "duplicate_value")["fieldErrors"]["name"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_dates_apply_to_the_terms_courses(pool: PgPool) {
     let college = College::new(pool).await;
     let term_id = create_spring_term(&college).await;
@@ -54,7 +54,7 @@ async fn new_dates_apply_to_the_terms_courses(pool: PgPool) {
     assert_eq!(course["endsOn"], "2027-06-04");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn dates_that_make_slots_overlap_are_refused_with_the_clash(pool: PgPool) {
     let college = College::new(pool).await;
     let spring_id = create_spring_term(&college).await;
@@ -67,7 +67,7 @@ async fn dates_that_make_slots_overlap_are_refused_with_the_clash(pool: PgPool) 
     assert!(["CS401", "09:00", "B-204"].iter().all(|part| title.contains(part)), "{title}");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn term_with_courses_cannot_be_deleted(pool: PgPool) {
     let college = College::new(pool).await;
     let term_id = create_spring_term(&college).await;
@@ -76,7 +76,7 @@ async fn term_with_courses_cannot_be_deleted(pool: PgPool) {
     college.admin.delete(&format!("/terms/{term_id}")).await.assert_problem(422, "record_in_use");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn term_whose_courses_were_deleted_can_be_deleted(pool: PgPool) {
     let college = College::new(pool).await;
     let term_id = create_spring_term(&college).await;
@@ -88,7 +88,7 @@ async fn term_whose_courses_were_deleted_can_be_deleted(pool: PgPool) {
     assert!(college.admin.get("/terms").await.get_items().is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_tenants_term_is_not_found(pool: PgPool) {
     let college = College::new(pool).await;
     let term_id = create_spring_term(&college).await;

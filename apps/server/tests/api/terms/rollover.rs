@@ -55,7 +55,7 @@ impl Setup {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn preview_reports_what_the_rollover_then_does(pool: PgPool) {
     let setup = Setup::new(pool).await;
     let moves = [(setup.class.section_id, None)];
@@ -67,7 +67,7 @@ async fn preview_reports_what_the_rollover_then_does(pool: PgPool) {
     assert_eq!(setup.apply_rollover(&moves).await.get_body(), preview);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_is_copied_with_its_faculty_sections_and_slots(pool: PgPool) {
     let setup = Setup::new(pool).await;
 
@@ -80,7 +80,7 @@ async fn course_is_copied_with_its_faculty_sections_and_slots(pool: PgPool) {
     assert_eq!(setup.college.admin.get(&path).await.get_items()[0]["room"], "B-204");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn content_is_not_copied_by_default(pool: PgPool) {
     let setup = Setup::new(pool).await;
     insert_content(&setup.college, &setup.class).await;
@@ -90,7 +90,7 @@ async fn content_is_not_copied_by_default(pool: PgPool) {
     assert_eq!(count_rows(&setup.college, "content_items").await, 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn content_is_copied_with_its_photos_on_request(pool: PgPool) {
     let setup = Setup::new(pool).await;
     insert_content(&setup.college, &setup.class).await;
@@ -103,7 +103,7 @@ async fn content_is_copied_with_its_photos_on_request(pool: PgPool) {
     assert_eq!(count_rows(&setup.college, "content_attachments").await, 2);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_without_a_term_joins_the_ending_term(pool: PgPool) {
     let setup = Setup::new(pool).await;
     setup.college.create_course("MA201", &[], &[]).await;
@@ -114,7 +114,7 @@ async fn course_without_a_term_joins_the_ending_term(pool: PgPool) {
     assert_eq!(setup.list_courses(setup.autumn_id).await.len(), 2);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_without_a_term_cannot_join_a_term_that_has_its_code(pool: PgPool) {
     let setup = Setup::new(pool).await;
     setup.college.create_course("cs301", &[], &[]).await;
@@ -124,7 +124,7 @@ async fn course_without_a_term_cannot_join_a_term_that_has_its_code(pool: PgPool
     assert!(problem["title"].as_str().unwrap().contains("cs301"));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn code_that_the_next_term_has_is_skipped(pool: PgPool) {
     let setup = Setup::new(pool).await;
     set_term(&setup.college, setup.college.create_course("CS301", &[], &[]).await, setup.autumn_id).await;
@@ -134,7 +134,7 @@ async fn code_that_the_next_term_has_is_skipped(pool: PgPool) {
     assert_eq!(summary["skippedCourseCodes"], json!(["CS301"]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_moves_one_step_on_the_first_day_of_the_next_term(pool: PgPool) {
     let setup = Setup::new(pool).await;
     let first_id = setup.class.section_id;
@@ -150,7 +150,7 @@ async fn student_moves_one_step_on_the_first_day_of_the_next_term(pool: PgPool) 
     assert_eq!(setup.list_section_ids(&setup.class.student, FIRST_DAY_OF_AUTUMN).await, [second_id]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn leaving_the_main_section_ends_additional_sections(pool: PgPool) {
     let setup = Setup::new(pool).await;
     let elective_id = setup.college.create_section("Robotics").await;
@@ -161,7 +161,7 @@ async fn leaving_the_main_section_ends_additional_sections(pool: PgPool) {
     assert!(setup.list_section_ids(&setup.class.student, FIRST_DAY_OF_AUTUMN).await.is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn leaving_an_additional_section_keeps_the_main_section(pool: PgPool) {
     let setup = Setup::new(pool).await;
     let elective_id = setup.college.create_section("Robotics").await;
@@ -175,7 +175,7 @@ async fn leaving_an_additional_section_keeps_the_main_section(pool: PgPool) {
     );
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_added_after_the_ending_term_is_not_moved(pool: PgPool) {
     let setup = Setup::new(pool).await;
     setup.college.app.clock.set_time("2027-07-01T09:00:00+05:30");
@@ -186,7 +186,7 @@ async fn student_added_after_the_ending_term_is_not_moved(pool: PgPool) {
     assert_eq!(setup.list_section_ids(&new_student, FIRST_DAY_OF_AUTUMN).await, [setup.class.section_id]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn incoming_cohort_sees_only_the_next_terms_course(pool: PgPool) {
     let setup = Setup::new(pool).await;
     let junior_section_id = setup.college.create_section("CSE 2A").await;
@@ -198,7 +198,7 @@ async fn incoming_cohort_sees_only_the_next_terms_course(pool: PgPool) {
     assert_eq!(courses.iter().map(|course| &course["termName"]).collect::<Vec<_>>(), ["Autumn 2027"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn overlap_in_the_next_term_cancels_the_whole_rollover(pool: PgPool) {
     let setup = Setup::new(pool).await;
     let autumn_class = setup.college.create_class("CS401").await;
@@ -211,7 +211,7 @@ async fn overlap_in_the_next_term_cancels_the_whole_rollover(pool: PgPool) {
     assert_eq!(count_rows(&setup.college, "term_rollovers").await, 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn concurrent_rollovers_apply_once(pool: PgPool) {
     let setup = Setup::new(pool).await;
 
@@ -222,7 +222,7 @@ async fn concurrent_rollovers_apply_once(pool: PgPool) {
     assert_eq!(statuses, [200, 422]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn next_term_must_start_after_the_ending_term(pool: PgPool) {
     let setup = Setup::new(pool).await;
     let body = json!({"fromTermId": setup.autumn_id, "toTermId": setup.spring_id});
@@ -232,7 +232,7 @@ async fn next_term_must_start_after_the_ending_term(pool: PgPool) {
     assert!(response.assert_problem(422, "validation_failed")["fieldErrors"]["toTermId"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_tenants_section_is_not_found(pool: PgPool) {
     let setup = Setup::new(pool).await;
     let foreign_section_id = setup.college.app.create_college("HIT").await.create_section("ME 1A").await;
@@ -242,7 +242,7 @@ async fn another_tenants_section_is_not_found(pool: PgPool) {
     response.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_roll_over(pool: PgPool) {
     let setup = Setup::new(pool).await;
 

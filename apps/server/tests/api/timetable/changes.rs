@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{MONDAY, NEXT_MONDAY, Timetable, get_period_path, get_values, list_periods};
 use crate::support::ResponseExt;
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn cancellation_affects_one_date(pool: PgPool) {
     let Timetable { class, slot_id, .. } = Timetable::new(pool).await;
 
@@ -14,7 +14,7 @@ async fn cancellation_affects_one_date(pool: PgPool) {
     assert_eq!(get_values(&periods, "status"), ["cancelled", "scheduled"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn room_change_keeps_the_original_room(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 
@@ -23,7 +23,7 @@ async fn room_change_keeps_the_original_room(pool: PgPool) {
     assert_eq!([&period["room"], &period["change"]["originalRoom"]], ["A-110", "B-204"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn moved_class_appears_on_both_dates(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let overrides = json!({"date": "2027-01-13", "start": "14:00", "end": "15:00"});
@@ -36,7 +36,7 @@ async fn moved_class_appears_on_both_dates(pool: PgPool) {
     assert_eq!(actual, [[MONDAY, "09:00", "moved"], ["2027-01-13", "14:00", "changed"]]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn substitute_and_usual_faculty_both_see_the_class(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let substitute = timetable.add_faculty("Imran Khan").await;
@@ -48,7 +48,7 @@ async fn substitute_and_usual_faculty_both_see_the_class(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn empty_body_undoes_a_move(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.change_period(MONDAY, json!({"date": "2027-01-13"})).await.get_body();
@@ -59,7 +59,7 @@ async fn empty_body_undoes_a_move(pool: PgPool) {
     assert_eq!(get_values(&periods, "status"), ["scheduled"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn values_of_the_slot_are_no_change(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let overrides =
@@ -68,7 +68,7 @@ async fn values_of_the_slot_are_no_change(pool: PgPool) {
     assert_eq!(timetable.change_period(MONDAY, overrides).await.get_body()["status"], "scheduled");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn invalid_change_is_a_field_error(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.set_term(timetable.class.course_id, "[2027-01-01,2027-05-31]").await;
@@ -87,14 +87,14 @@ async fn invalid_change_is_a_field_error(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn date_without_a_class_is_not_found(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 
     timetable.change_period("2027-01-12", json!({"cancelled": true})).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn students_and_unrelated_faculty_cannot_change_a_class(pool: PgPool) {
     let Timetable { college, class, slot_id } = Timetable::new(pool).await;
 
@@ -104,7 +104,7 @@ async fn students_and_unrelated_faculty_cannot_change_a_class(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_change_a_class_after_seven_days(pool: PgPool) {
     let Timetable { college, class, slot_id } = Timetable::new(pool).await;
     college.app.clock.set_time("2027-01-19T00:00:00+05:30");
@@ -114,7 +114,7 @@ async fn faculty_cannot_change_a_class_after_seven_days(pool: PgPool) {
     response.assert_problem(422, "edit_window_closed");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn stale_change_is_a_conflict(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let stale = list_periods(&timetable.class.faculty, MONDAY, MONDAY).await.remove(0);
@@ -125,7 +125,7 @@ async fn stale_change_is_a_conflict(pool: PgPool) {
     timetable.change_period(MONDAY, overrides).await.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_slot_day_drops_its_changes(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.change_period(MONDAY, json!({"date": "2027-01-13"})).await.get_body();

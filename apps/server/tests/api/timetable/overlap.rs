@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{MONDAY, NEXT_MONDAY, Timetable, build_slot, get_period_path};
 use crate::support::{Class, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn room_overlap_names_course_time_and_room(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 
@@ -17,7 +17,7 @@ async fn room_overlap_names_course_time_and_room(pool: PgPool) {
     );
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_overlap_names_the_faculty_member(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let section_id = timetable.college.create_section("CSE 3B").await;
@@ -30,7 +30,7 @@ async fn faculty_overlap_names_the_faculty_member(pool: PgPool) {
     assert!(problem["fieldErrors"]["facultyId"].as_str().unwrap().ends_with("booked: Meera Nair."));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn overlap_covers_each_section_of_a_combined_lecture(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other = timetable.college.create_class("CS302").await;
@@ -44,7 +44,7 @@ async fn overlap_covers_each_section_of_a_combined_lecture(pool: PgPool) {
     assert!(problem["title"].as_str().unwrap().ends_with("booked: section CS301 section."));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn adjacent_slots_do_not_overlap(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 
@@ -53,14 +53,14 @@ async fn adjacent_slots_do_not_overlap(pool: PgPool) {
     response.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn edit_ignores_the_slot_itself(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 
     assert_eq!(timetable.patch_slot(json!({"end": "10:30"})).await.get_body()["end"], "10:30");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn tenants_do_not_share_rooms(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let foreign = timetable.college.app.create_college("HIL").await;
@@ -69,7 +69,7 @@ async fn tenants_do_not_share_rooms(pool: PgPool) {
     foreign.admin.post("/timetable", build_slot(&class, json!({}))).await.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn slots_of_different_terms_do_not_overlap(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other = timetable.college.create_class("CS302").await;
@@ -79,7 +79,7 @@ async fn slots_of_different_terms_do_not_overlap(pool: PgPool) {
     timetable.post_slot(&other, json!({})).await.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn database_refuses_an_overlap(pool: PgPool) {
     let timetable = Timetable::new(pool.clone()).await;
     timetable.post_other_slot(json!({"day": 2})).await.get_id();
@@ -89,7 +89,7 @@ async fn database_refuses_an_overlap(pool: PgPool) {
     assert_eq!(error.as_database_error().unwrap().constraint(), Some("slots_room_overlap"));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn only_one_of_two_concurrent_slots_is_saved(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other = timetable.college.create_class("CS302").await;
@@ -104,7 +104,7 @@ async fn only_one_of_two_concurrent_slots_is_saved(pool: PgPool) {
     assert_eq!(statuses, [201, 422]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn only_one_of_a_concurrent_slot_and_change_is_saved(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other = timetable.college.create_class("CS302").await;
@@ -117,7 +117,7 @@ async fn only_one_of_a_concurrent_slot_and_change_is_saved(pool: PgPool) {
     assert_ne!(slot.status_code().is_success(), change.status_code().is_success());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn change_cannot_overlap_a_slot(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.post_other_slot(json!({"day": 3})).await.get_id();
@@ -130,14 +130,14 @@ async fn change_cannot_overlap_a_slot(pool: PgPool) {
     );
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn class_cannot_move_onto_the_next_class_of_its_slot(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 
     timetable.change_period(MONDAY, json!({"date": NEXT_MONDAY})).await.assert_problem(422, "slot_overlap");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_slot_cannot_overlap_an_upcoming_change(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.change_period(NEXT_MONDAY, json!({"room": "A-110"})).await.get_body();
@@ -145,7 +145,7 @@ async fn new_slot_cannot_overlap_an_upcoming_change(pool: PgPool) {
     timetable.post_other_slot(json!({"room": "A-110"})).await.assert_problem(422, "slot_overlap");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn past_change_does_not_block_a_new_slot(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.change_period("2027-01-04", json!({"room": "A-110"})).await.get_body();
@@ -153,7 +153,7 @@ async fn past_change_does_not_block_a_new_slot(pool: PgPool) {
     timetable.post_other_slot(json!({"room": "A-110"})).await.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn slot_edit_rechecks_its_own_upcoming_changes(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.post_other_slot(json!({"start": "10:00", "end": "11:00", "room": "A-110"})).await.get_id();
@@ -162,7 +162,7 @@ async fn slot_edit_rechecks_its_own_upcoming_changes(pool: PgPool) {
     timetable.patch_slot(json!({"end": "10:30"})).await.assert_problem(422, "slot_overlap");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn cancellation_cannot_be_undone_once_its_room_is_taken(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other_id = timetable.post_other_slot(json!({"room": "A-110"})).await.get_id();

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{MONDAY, NEXT_MONDAY, Timetable, get_values, list_periods};
 use crate::support::{Class, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn slot_repeats_every_week(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 
@@ -13,7 +13,7 @@ async fn slot_repeats_every_week(pool: PgPool) {
     assert_eq!(get_values(&periods, "date"), [MONDAY, NEXT_MONDAY]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn day_seven_is_sunday(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.patch_slot(json!({"day": 7})).await.get_body();
@@ -23,7 +23,7 @@ async fn day_seven_is_sunday(pool: PgPool) {
     assert_eq!(get_values(&periods, "date"), ["2027-01-17"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn daylight_saving_moves_no_period(pool: PgPool) {
     let timetable = Timetable::new(pool.clone()).await;
     sqlx::query("UPDATE tenants SET time_zone = 'Europe/London'").execute(&pool).await.unwrap();
@@ -33,7 +33,7 @@ async fn daylight_saving_moves_no_period(pool: PgPool) {
     assert_eq!(get_values(&periods, "start"), ["09:00", "09:00"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn periods_stay_within_the_term(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.set_term(timetable.class.course_id, "[2027-01-11,2027-01-18]").await;
@@ -43,7 +43,7 @@ async fn periods_stay_within_the_term(pool: PgPool) {
     assert_eq!(get_values(&periods, "date"), [MONDAY, NEXT_MONDAY]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn periods_follow_dated_memberships(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other = timetable.college.create_class("CS302").await;
@@ -57,7 +57,7 @@ async fn periods_follow_dated_memberships(pool: PgPool) {
     assert_eq!(get_values(&periods, "courseCode"), ["CS301", "CS302"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn member_of_both_sections_sees_a_combined_lecture_once(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other = timetable.college.create_class("CS302").await;
@@ -72,7 +72,7 @@ async fn member_of_both_sections_sees_a_combined_lecture_once(pool: PgPool) {
     assert_eq!(get_values(&periods, "courseCode"), ["HS210"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn reversed_or_long_range_is_refused(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{Timetable, build_slot, get_values};
 use crate::support::{Class, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn students_and_faculty_list_only_their_own_slots(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.post_other_slot(json!({"day": 2})).await.get_id();
@@ -14,7 +14,7 @@ async fn students_and_faculty_list_only_their_own_slots(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn each_filter_selects_its_slots(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.post_other_slot(json!({"room": "A-110"})).await.get_id();
@@ -34,14 +34,14 @@ async fn each_filter_selects_its_slots(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_cannot_filter(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
 
     timetable.class.student.get("/timetable?room=B-204").await.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn slots_are_paged_by_day_and_time(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.post_slot(&timetable.class, json!({"start": "08:00", "end": "09:00"})).await.get_id();
@@ -53,7 +53,7 @@ async fn slots_are_paged_by_day_and_time(pool: PgPool) {
     assert_eq!(get_values(&slots, "start"), ["09:00"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_create_a_slot(pool: PgPool) {
     let Timetable { class, .. } = Timetable::new(pool).await;
 
@@ -62,7 +62,7 @@ async fn faculty_cannot_create_a_slot(pool: PgPool) {
     response.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn invalid_value_is_a_field_error(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other = timetable.college.create_class("CS302").await;
@@ -80,7 +80,7 @@ async fn invalid_value_is_a_field_error(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn id_of_another_tenant_is_not_found(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let foreign = timetable.college.app.create_college("HIL").await.create_class("CS301").await;
@@ -101,7 +101,7 @@ async fn id_of_another_tenant_is_not_found(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn admin_of_another_tenant_cannot_delete_a_slot(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let foreign = timetable.college.app.create_college("HIL").await;
@@ -111,7 +111,7 @@ async fn admin_of_another_tenant_cannot_delete_a_slot(pool: PgPool) {
     response.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn slot_can_be_given_to_another_course(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let other = timetable.college.create_class("CS302").await;
@@ -121,7 +121,7 @@ async fn slot_can_be_given_to_another_course(pool: PgPool) {
     assert_eq!(slot["sections"], json!([{"id": other.section_id, "name": "CS302 section"}]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn stale_edit_is_a_conflict(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let stale = timetable.patch_slot(json!({"room": "A-1"})).await.get_body();
@@ -132,7 +132,7 @@ async fn stale_edit_is_a_conflict(pool: PgPool) {
     response.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn rooms_are_grouped_without_regard_to_case(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     timetable.post_slot(&timetable.class, json!({"day": 2, "room": "b-204"})).await.get_id();
@@ -142,7 +142,7 @@ async fn rooms_are_grouped_without_regard_to_case(pool: PgPool) {
     assert_eq!(get_values(&rooms, "slotCount"), [2]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn clash_through_an_elective_is_reported(pool: PgPool) {
     let timetable = Timetable::new(pool).await;
     let elective = timetable.college.create_class("EL101").await;

@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use super::{Ride, scan_code};
 use crate::support::ResponseExt;
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn boarding_is_dated_in_the_tenants_time_zone(pool: PgPool) {
     let ride = Ride::new(pool).await;
     ride.college.app.clock.set_time("2027-01-11T23:30:00Z");
@@ -14,7 +14,7 @@ async fn boarding_is_dated_in_the_tenants_time_zone(pool: PgPool) {
     assert_eq!(ride.scan_current_code().await.get_body()["date"], "2027-01-12");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn code_of_the_previous_window_is_accepted(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let code = ride.get_code().await;
@@ -24,7 +24,7 @@ async fn code_of_the_previous_window_is_accepted(pool: PgPool) {
     scan_code(&ride.student, &code).await.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn older_code_has_expired(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let code = ride.get_code().await;
@@ -35,7 +35,7 @@ async fn older_code_has_expired(pool: PgPool) {
     assert_eq!(problem["title"], "Code expired, scan again.");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn altered_code_is_invalid_rather_than_expired(pool: PgPool) {
     let ride = Ride::new(pool).await;
 
@@ -44,7 +44,7 @@ async fn altered_code_is_invalid_rather_than_expired(pool: PgPool) {
     scan_code(&ride.student, &altered_code).await.assert_problem(422, "invalid_code");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn foreign_codes_are_invalid(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let other_ride = Ride::create_in_college(ride.college.app.create_college("HCI").await).await;
@@ -54,7 +54,7 @@ async fn foreign_codes_are_invalid(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_of_no_route_is_refused(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let outsider = ride.college.create_user("student", "Daniel Okafor").await;
@@ -64,7 +64,7 @@ async fn student_of_no_route_is_refused(pool: PgPool) {
     assert_eq!(problem["title"], "You are not on this route.");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn window_is_checked_before_the_route(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let outsider = ride.college.create_user("student", "Daniel Okafor").await;
@@ -75,7 +75,7 @@ async fn window_is_checked_before_the_route(pool: PgPool) {
     scan_code(&outsider, &code).await.assert_problem(422, "code_expired");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn repeat_within_ten_minutes_returns_the_existing_record(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let boarding = ride.scan_current_code().await.get_body();
@@ -86,7 +86,7 @@ async fn repeat_within_ten_minutes_returns_the_existing_record(pool: PgPool) {
     assert_eq!((&problem["title"], &problem["boarding"]), (&json!("Already boarded."), &boarding));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn boarding_again_after_ten_minutes_is_a_new_record(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let first_id = ride.scan_current_code().await.get_id();
@@ -96,7 +96,7 @@ async fn boarding_again_after_ten_minutes_is_a_new_record(pool: PgPool) {
     assert_ne!(ride.scan_current_code().await.get_id(), first_id);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn concurrent_scans_create_one_record(pool: PgPool) {
     let ride = Ride::new(pool).await;
 
@@ -105,7 +105,7 @@ async fn concurrent_scans_create_one_record(pool: PgPool) {
     assert_eq!(ride.student.get("/boardings").await.get_items().len(), 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn month_count_is_of_days_and_not_boardings(pool: PgPool) {
     let ride = Ride::new(pool).await;
     for time in ["2027-01-31T08:00:00+05:30", "2027-02-01T08:00:00+05:30", "2027-02-01T17:00:00+05:30"] {
@@ -116,7 +116,7 @@ async fn month_count_is_of_days_and_not_boardings(pool: PgPool) {
     assert_eq!(ride.student.get("/transport").await.get_body()["monthDayCount"], 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn admins_boarding_is_flagged_as_manual(pool: PgPool) {
     let ride = Ride::new(pool).await;
 
@@ -126,7 +126,7 @@ async fn admins_boarding_is_flagged_as_manual(pool: PgPool) {
     assert_eq!(ride.student.get("/boardings").await.get_items()[0]["manual"], true);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn boardings_do_not_count_as_class_attendance(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let class = ride.college.create_class("CS301").await;

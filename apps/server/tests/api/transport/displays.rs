@@ -16,7 +16,7 @@ async fn get_as_display(ride: &Ride, display: &Value, path: &str) -> TestRespons
     ride.college.app.server.get(path).authorization_bearer(display["displayToken"].as_str().unwrap()).await
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn refresh_time_is_the_rest_of_the_window(pool: PgPool) {
     let ride = Ride::new(pool).await;
     ride.college.app.clock.advance_time(TimeDelta::seconds(12));
@@ -26,7 +26,7 @@ async fn refresh_time_is_the_rest_of_the_window(pool: PgPool) {
     assert_eq!(screen["refreshInMs"], 18_000);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn display_shows_todays_count(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let display = create_display(&ride).await;
@@ -37,7 +37,7 @@ async fn display_shows_todays_count(pool: PgPool) {
     assert_eq!(screen["boardedCount"], 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn creating_a_display_ends_the_admins_session(pool: PgPool) {
     let ride = Ride::new(pool).await;
 
@@ -50,7 +50,7 @@ async fn creating_a_display_ends_the_admins_session(pool: PgPool) {
     ride.college.admin.get("/routes").await.assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn display_token_opens_nothing_but_its_own_code(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let display = create_display(&ride).await;
@@ -62,7 +62,7 @@ async fn display_token_opens_nothing_but_its_own_code(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn revoked_display_gets_no_code(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let display = create_display(&ride).await;
@@ -78,7 +78,7 @@ async fn revoked_display_gets_no_code(pool: PgPool) {
         .assert_problem(401, "unauthenticated");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn replacing_the_secret_invalidates_shown_codes(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let code = ride.get_code().await;

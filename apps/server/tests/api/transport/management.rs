@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::Ride;
 use crate::support::ResponseExt;
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn stops_are_sorted_by_their_order(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let stops = json!([{"name": "College", "order": 20}, {"name": "Lake View", "order": 10}]);
@@ -19,7 +19,7 @@ async fn stops_are_sorted_by_their_order(pool: PgPool) {
     assert_eq!(route["stops"], json!([{"name": "Lake View", "order": 1}, {"name": "College", "order": 2}]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn whole_section_is_assigned_at_once(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let class = ride.college.create_class("CS301").await;
@@ -34,7 +34,7 @@ async fn whole_section_is_assigned_at_once(pool: PgPool) {
     assert_eq!(class.student.get("/transport").await.get_body()["route"]["name"], "North Loop");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn riders_show_who_boarded_and_who_did_not(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let absentee = ride.college.create_user("student", "Daniel Okafor").await;
@@ -53,7 +53,7 @@ async fn riders_show_who_boarded_and_who_did_not(pool: PgPool) {
     assert_eq!(json!(counts), json!([["Asha Rao", 1], ["Daniel Okafor", 0]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deleting_a_route_keeps_its_boardings(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let boarding = ride.scan_current_code().await.get_body();
@@ -63,7 +63,7 @@ async fn deleting_a_route_keeps_its_boardings(pool: PgPool) {
     assert_eq!(ride.college.admin.get("/boardings").await.get_items(), [boarding]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deleting_a_route_unassigns_its_students(pool: PgPool) {
     let ride = Ride::new(pool).await;
 
@@ -72,7 +72,7 @@ async fn deleting_a_route_unassigns_its_students(pool: PgPool) {
     assert_eq!(ride.student.get("/transport").await.get_body()["route"], json!(null));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn secret_appears_in_no_response(pool: PgPool) {
     let ride = Ride::new(pool).await;
     let secret: String =

@@ -18,7 +18,7 @@ async fn mark_absent_with_note(class: &Class) {
     class.faculty.put("/attendance/sheet", sheet).await.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn attendance_stays_under_removed_user_without_its_note(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -37,7 +37,7 @@ async fn attendance_stays_under_removed_user_without_its_note(pool: PgPool) {
     );
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn notices_are_erased(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -49,7 +49,7 @@ async fn notices_are_erased(pool: PgPool) {
     assert!(college.list_notice_titles(&class.student).await.is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn submissions_are_erased_with_their_photo_references(pool: PgPool) {
     let college = College::new(pool.clone()).await;
     let class = college.create_class("CS301").await;
@@ -64,7 +64,7 @@ async fn submissions_are_erased_with_their_photo_references(pool: PgPool) {
     assert_eq!(count_rows(&pool, "SELECT count(*) FROM submission_attachments").await, 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn stored_responses_are_erased(pool: PgPool) {
     let college = College::new(pool.clone()).await;
     let user = json!({"role": "student", "name": "Asha Rao", "email": "asha@college.example"});
@@ -75,7 +75,7 @@ async fn stored_responses_are_erased(pool: PgPool) {
     assert_eq!(count_rows(&pool, "SELECT count(response_body) FROM idempotency_keys").await, 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn email_becomes_free(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.add_invited_student().await;
@@ -85,7 +85,7 @@ async fn email_becomes_free(pool: PgPool) {
     assert_ne!(college.add_invited_student().await, id);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deleted_user_is_signed_out_and_not_found(pool: PgPool) {
     let college = College::new(pool).await;
     let (id, tokens) = college.add_student_with_password().await;
@@ -96,7 +96,7 @@ async fn deleted_user_is_signed_out_and_not_found(pool: PgPool) {
     college.admin.get(&format!("/users/{id}")).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn content_outlives_its_author(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -109,7 +109,7 @@ async fn content_outlives_its_author(pool: PgPool) {
     class.student.get(&format!("/content/{content_id}")).await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_with_slots_must_be_reassigned_first(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{count_rows, insert_route};
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn duplicate_email_is_a_field_error(pool: PgPool) {
     let college = College::new(pool).await;
     let user = json!({"role": "faculty", "name": "Ben", "email": college.admin.email.to_uppercase()});
@@ -14,7 +14,7 @@ async fn duplicate_email_is_a_field_error(pool: PgPool) {
     assert!(problem["fieldErrors"]["email"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn two_tenants_can_share_an_email(pool: PgPool) {
     let college = College::new(pool).await;
     let other_college = college.app.create_college("HIT").await;
@@ -22,7 +22,7 @@ async fn two_tenants_can_share_an_email(pool: PgPool) {
     assert_ne!(college.add_invited_student().await, other_college.add_invited_student().await);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_tenants_ids_are_not_found(pool: PgPool) {
     let college = College::new(pool).await;
     let own_class = college.create_class("CS301").await;
@@ -40,7 +40,7 @@ async fn another_tenants_ids_are_not_found(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deleted_route_cannot_be_assigned(pool: PgPool) {
     let college = College::new(pool).await;
     let path = format!("/users/{}", college.add_invited_student().await);
@@ -50,7 +50,7 @@ async fn deleted_route_cannot_be_assigned(pool: PgPool) {
     response.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn null_clears_a_field_and_absence_keeps_it(pool: PgPool) {
     let college = College::new(pool).await;
     let path = format!("/users/{}", college.add_invited_student().await);
@@ -62,7 +62,7 @@ async fn null_clears_a_field_and_absence_keeps_it(pool: PgPool) {
     assert_eq!((&user["routeId"], &user["rollNumber"]), (&json!(null), &json!("7")));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn update_from_a_stale_version_conflicts(pool: PgPool) {
     let college = College::new(pool).await;
     let path = format!("/users/{}", college.add_invited_student().await);
@@ -74,7 +74,7 @@ async fn update_from_a_stale_version_conflicts(pool: PgPool) {
     response.assert_problem(409, "version_conflict");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_have_a_section(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -87,7 +87,7 @@ async fn faculty_cannot_have_a_section(pool: PgPool) {
     assert!(response.assert_problem(422, "validation_failed")["fieldErrors"]["sectionId"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn course_ids_replace_the_courses_taught(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -103,7 +103,7 @@ async fn course_ids_replace_the_courses_taught(pool: PgPool) {
     assert_eq!(user["courses"][0]["code"], "CS401");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_who_becomes_faculty_loses_section_and_roll_number(pool: PgPool) {
     let college = College::new(pool).await;
     let path = format!("/users/{}", college.create_class("CS301").await.student.id);
@@ -114,7 +114,7 @@ async fn student_who_becomes_faculty_loses_section_and_roll_number(pool: PgPool)
     assert_eq!((&user["sectionId"], &user["rollNumber"]), (&json!(null), &json!(null)));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn demotion_applies_to_the_next_request(pool: PgPool) {
     let college = College::new(pool).await;
     let second_admin = college.create_user("admin", "Sam Taylor").await;
@@ -128,7 +128,7 @@ async fn demotion_applies_to_the_next_request(pool: PgPool) {
     second_admin.get("/users").await.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn last_admin_cannot_be_disabled_demoted_or_deleted(pool: PgPool) {
     let College { admin, .. } = College::new(pool).await;
     let path = format!("/users/{}", admin.id);
@@ -138,7 +138,7 @@ async fn last_admin_cannot_be_disabled_demoted_or_deleted(pool: PgPool) {
     admin.delete(&path).await.assert_problem(422, "last_admin_required");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn two_admins_cannot_remove_each_other_concurrently(pool: PgPool) {
     let college = College::new(pool.clone()).await;
     let second_admin = college.create_user("admin", "Sam Taylor").await;

@@ -10,7 +10,7 @@ async fn list_names(college: &College, query: &str) -> Vec<Value> {
     users.iter().map(|user| user["name"].clone()).collect()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn search_matches_name_email_and_roll_number(pool: PgPool) {
     let college = College::new(pool).await;
     let user = json!({"role": "student", "name": "Émile Zola", "email": "writer@college.example", "rollNumber": "23CS002"});
@@ -21,14 +21,14 @@ async fn search_matches_name_email_and_roll_number(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn search_treats_wildcards_as_text(pool: PgPool) {
     let college = College::new(pool).await;
 
     assert!(list_names(&college, "search=%25").await.is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn each_filter_selects_its_users(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -42,7 +42,7 @@ async fn each_filter_selects_its_users(pool: PgPool) {
     assert_eq!(list_names(&college, "disabled=true").await, ["Ben"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn filter_finds_users_who_never_signed_in(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_student_with_password().await;
@@ -51,7 +51,7 @@ async fn filter_finds_users_who_never_signed_in(pool: PgPool) {
     assert_eq!(list_names(&college, "role=student&hasSignedIn=false").await, ["Ben"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn namesakes_are_split_across_pages_without_loss(pool: PgPool) {
     let college = College::new(pool).await;
     college.create_user("student", "Asha Rao").await;
@@ -64,7 +64,7 @@ async fn namesakes_are_split_across_pages_without_loss(pool: PgPool) {
     assert_eq!(second_page[0]["id"], json!(second_student.id));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn list_excludes_other_tenants(pool: PgPool) {
     let college = College::new(pool).await;
     college.app.create_college("HIT").await.create_user("student", "Ben").await;
@@ -72,7 +72,7 @@ async fn list_excludes_other_tenants(pool: PgPool) {
     assert_eq!(list_names(&college, "").await, ["Priya Desai"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_list_users(pool: PgPool) {
     let college = College::new(pool).await;
     let faculty = college.create_user("faculty", "Meera Nair").await;
@@ -80,7 +80,7 @@ async fn faculty_cannot_list_users(pool: PgPool) {
     faculty.get("/users").await.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn exported_code_sets_a_password(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_invited_student().await;
@@ -94,7 +94,7 @@ async fn exported_code_sets_a_password(pool: PgPool) {
     college.set_password(codes[0]["setupCode"].as_str().unwrap(), PASSWORD).await.assert_status_ok();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn bulk_codes_skip_disabled_users_and_those_who_signed_in(pool: PgPool) {
     let college = College::new(pool).await;
     college.add_student_with_password().await;

@@ -39,7 +39,7 @@ pub(super) async fn create_monday_slot(college: &College, class: &Class, start: 
     college.admin.post("/timetable", slot).await.assert_status_success();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn first_memberships_have_no_start_date(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.add_invited_student().await;
@@ -55,7 +55,7 @@ async fn first_memberships_have_no_start_date(pool: PgPool) {
     assert_eq!(list_memberships(&college, id).await, ["A (,)", "Lab (,)"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn move_takes_effect_on_the_tenants_today(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.create_student("Asha Rao", college.create_section("A").await).await.id;
@@ -66,7 +66,7 @@ async fn move_takes_effect_on_the_tenants_today(pool: PgPool) {
     assert_eq!(list_memberships(&college, id).await, ["A (,2027-01-12)", "B [2027-01-12,)"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn second_move_on_one_day_replaces_the_first(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.create_student("Asha Rao", college.create_section("A").await).await.id;
@@ -77,7 +77,7 @@ async fn second_move_on_one_day_replaces_the_first(pool: PgPool) {
     assert_eq!(list_memberships(&college, id).await, ["A (,2027-01-11)", "C [2027-01-11,)"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn adding_an_elective_leaves_the_section_alone(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.create_student("Asha Rao", college.create_section("A").await).await.id;
@@ -89,7 +89,7 @@ async fn adding_an_elective_leaves_the_section_alone(pool: PgPool) {
     assert_eq!(list_memberships(&college, id).await, ["A (,)", "Lab [2027-01-12,)"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn move_today_keeps_a_scheduled_move(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.create_student("Asha Rao", college.create_section("A").await).await.id;
@@ -101,7 +101,7 @@ async fn move_today_keeps_a_scheduled_move(pool: PgPool) {
     assert_eq!(list_memberships(&college, id).await, expected);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deletion_cancels_a_scheduled_move(pool: PgPool) {
     let college = College::new(pool).await;
     let id = college.create_student("Asha Rao", college.create_section("A").await).await.id;
@@ -112,7 +112,7 @@ async fn deletion_cancels_a_scheduled_move(pool: PgPool) {
     assert_eq!(list_memberships(&college, id).await, ["A (,2027-01-11)"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn overlapping_classes_of_own_sections_are_reported(pool: PgPool) {
     let college = College::new(pool).await;
     let (class, elective) = (college.create_class("CS301").await, college.create_class("HS210").await);
@@ -131,7 +131,7 @@ async fn overlapping_classes_of_own_sections_are_reported(pool: PgPool) {
     assert_eq!(user["timetableClashes"], expected);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn consecutive_classes_do_not_clash(pool: PgPool) {
     let college = College::new(pool).await;
     let (class, elective) = (college.create_class("CS301").await, college.create_class("HS210").await);
