@@ -14,7 +14,7 @@ const ITEMS_BY_COURSE_CODE: Record<string, DemoItem[]> = {
   CS301: [
     {
       title: "Syllabus and assessment",
-      body: "We cover processes, scheduling, synchronisation, memory and file systems.\n\nAssignments count for 30%, the mid-term for 20% and the final exam for 50%.\n\nThe textbook is free to read at https://pages.cs.wisc.edu/~remzi/OSTEP/\n\nOffice hours are on Wednesdays, 15:00–16:30, in B-112. For anything else, write to os-course@riverside.example.",
+      body: "We cover processes, scheduling, synchronisation, memory and file systems.\n\nAssignments count for 30%, the mid-term for 20% and the final exam for 50%.\n\nThe textbook is free to read at https://pages.cs.wisc.edu/~remzi/OSTEP/\n\nOffice hours are on Wednesdays, 15:00–16:30, in B-112. For anything else, write to os.course@example.edu.",
       daysAgo: 54,
     },
     {

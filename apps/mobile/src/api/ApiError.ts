@@ -53,6 +53,11 @@ export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError
   return error instanceof ApiError && error.code === code;
 }
 
+/** Whether `error` means that the record was deleted, or that the user may no longer read it. */
+export function isAccessLost(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : "Something went wrong. Try again.";
 }

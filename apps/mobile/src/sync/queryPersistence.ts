@@ -6,7 +6,7 @@ import {
   type QueryClient,
 } from "@tanstack/react-query";
 
-import { ApiError } from "@/api/ApiError";
+import { isAccessLost } from "@/api/ApiError";
 import type { Database } from "@/device/database";
 
 export const MAX_CACHE_BYTES = 4 * 1024 * 1024;
@@ -14,10 +14,6 @@ export const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** Query options for secrets and short-lived results: never stored, and dropped once unused. */
 export const NOT_PERSISTED = { meta: { isPersisted: false }, gcTime: 0 } as const;
-
-function isAccessLost(error: unknown): boolean {
-  return error instanceof ApiError && (error.status === 403 || error.status === 404);
-}
 
 /** Mirrors one account's query cache into SQLite, one row per query. */
 export class QueryPersistence {

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 
+import { isAccessLost } from "@/api/ApiError";
 import type { ContentItem } from "@/api/schema";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SkeletonCards } from "@/components/Skeleton";
 import { UnavailableScreen } from "@/modules/content/components/UnavailableScreen";
-import { isUnavailable, useContentItem } from "@/modules/content/hooks/contentQueries";
+import { useContentItem } from "@/modules/content/hooks/contentQueries";
 import type { Synced } from "@/sync/applyPreviews";
 
 interface ContentItemLoaderProps {
@@ -22,7 +23,7 @@ export function ContentItemLoader({
 }: ContentItemLoaderProps): ReactElement {
   const { query, item } = useContentItem(contentId);
   if (item) return children(item, query.refetch);
-  if (isUnavailable(query.error)) return <UnavailableScreen title={title} />;
+  if (isAccessLost(query.error)) return <UnavailableScreen title={title} />;
   return (
     <Screen title={title}>
       <QueryView query={query} skeleton={<SkeletonCards count={2} />}>

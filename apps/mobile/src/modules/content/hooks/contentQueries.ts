@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 
-import type { ApiError } from "@/api/ApiError";
+import { type ApiError, isAccessLost } from "@/api/ApiError";
 import { type GetResponse, useApiInfiniteQuery, useApiQuery } from "@/api/queries";
 import type { ContentItem } from "@/api/schema";
 import { CONTENT_RECORD_TYPE, ORDER_RECORD_TYPE } from "@/modules/content/model/contentWrites";
@@ -27,11 +27,6 @@ interface ContentItemState {
   query: UseQueryResult<ContentItem, ApiError>;
   /** With the queued writes applied. Undefined once the server no longer offers the item. */
   item: Synced<ContentItem> | undefined;
-}
-
-/** Whether `error` means that the record was deleted, or that the user lost access to it. */
-export function isUnavailable(error: ApiError | null): boolean {
-  return error?.status === 403 || error?.status === 404;
 }
 
 export function useCourseContent(courseId: string): CourseContent {
@@ -72,7 +67,7 @@ export function useContentItem(id: string): ContentItemState {
     (write) => write.description.action === "create",
   );
   const query = useApiQuery("/content/{id}", { path: { id } }, { enabled: !isUnsaved });
-  const savedItem = isUnavailable(query.error)
+  const savedItem = isAccessLost(query.error)
     ? undefined
     : (findListedItem(queryClient, id, query.dataUpdatedAt) ?? query.data);
   return { query, item: useSyncedRecord(CONTENT_RECORD_TYPE, id, savedItem) };

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useCurrentUser } from "@/api/account";
+import { isAccessLost } from "@/api/ApiError";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
@@ -12,7 +13,7 @@ import { usePrefetchPhotos } from "@/modules/attachments/hooks/photoQueries";
 import { ContentCard } from "@/modules/content/components/ContentCard";
 import { CourseHeader } from "@/modules/content/components/CourseHeader";
 import { UnavailableScreen } from "@/modules/content/components/UnavailableScreen";
-import { isUnavailable, useCourseContent } from "@/modules/content/hooks/contentQueries";
+import { useCourseContent } from "@/modules/content/hooks/contentQueries";
 import { type ContentDraft, getDraftKey } from "@/modules/content/model/contentForm";
 import { listOfflinePhotoIds } from "@/modules/content/model/offlinePhotos";
 import { canEditContent } from "@/modules/content/model/permissions";
@@ -28,7 +29,7 @@ export function CourseDetailScreen(): ReactElement {
   const { draft } = useDraft<ContentDraft>(getDraftKey(courseId));
   usePrefetchPhotos(listOfflinePhotoIds(query.data ?? []));
 
-  if (isUnavailable(courseQuery.error)) return <UnavailableScreen title="Course" />;
+  if (isAccessLost(courseQuery.error)) return <UnavailableScreen title="Course" />;
 
   const course = courseQuery.data;
   const isEditable = canEditContent(user, course);
@@ -37,7 +38,7 @@ export function CourseDetailScreen(): ReactElement {
 
   return (
     <ListScreen
-      title={course?.code ?? "Course"}
+      title="Course"
       actions={
         user.role === "admin" && (
           <IconButton

@@ -4,6 +4,8 @@ import { faculty } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+jest.mock("react-native-sortables", () => require("@test/sortablesMock"));
+
 const newUrl = `/courses/${course.id}/content/new`;
 const item = createContentItem();
 

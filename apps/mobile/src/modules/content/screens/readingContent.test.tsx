@@ -38,6 +38,19 @@ test("an item opens offline from the list's cache", async () => {
   expect(await screen.findByRole("heading", { name: item.title })).toBeOnTheScreen();
 });
 
+test("the list is readable after an offline restart", async () => {
+  const server = createContentServer([item]);
+  const { services, unmount } = await renderApp({ server, user: student, url: courseUrl });
+  await screen.findByText(item.title);
+  unmount();
+
+  server.setReachable(false);
+  services.network.setOnline(false);
+  await renderApp({ server, services, url: courseUrl });
+
+  expect(await screen.findByText(item.title)).toBeOnTheScreen();
+});
+
 test("a listed item that was deleted meanwhile is no longer available", async () => {
   const server = createContentServer([item]);
   server.respond("get", "/content/{id}", () => createProblem(404, "not_found", "Not found."));
