@@ -3,12 +3,12 @@ import { type ReactElement, useState } from "react";
 
 import type { Assignment } from "@/api/schema";
 import { EmptyState } from "@/components/EmptyState";
+import { formatCount } from "@/components/formatCount";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Screen } from "@/components/Screen";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { usePrefetchPhotos } from "@/modules/attachments/hooks/photoQueries";
 
-import { formatCount } from "../model/labels";
 import { findNextUngraded, isUngraded, type SubmittedEntry } from "../model/roster";
 import { GradingForm } from "./GradingForm";
 

@@ -18,8 +18,8 @@ import { radii, sizes, spacing } from "@/theme/tokens";
 import { formatScore } from "../model/labels";
 import { MarksGridCell } from "./MarksGridCell";
 
-const NAME_COLUMN_WIDTH = 132;
-const MARKS_COLUMN_WIDTH = 92;
+const NAME_COLUMN_WIDTH = 120;
+const MARKS_COLUMN_WIDTH = 84;
 
 interface MarksGridProps {
   columns: MarksColumn[];

@@ -5,6 +5,7 @@ import type { Assignment } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { FilterChips } from "@/components/FilterChips";
+import { formatCount } from "@/components/formatCount";
 import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
 import { SyncBadge } from "@/modules/sync/components/SyncBadge";
@@ -12,7 +13,6 @@ import type { Synced } from "@/sync/applyPreviews";
 import { UNSAVED_VERSION } from "@/sync/write";
 
 import { useRoster } from "../hooks/submissions";
-import { formatCount } from "../model/labels";
 import { filterRoster, getSectionTitle, type RosterFilter } from "../model/roster";
 import { AssignmentSummary } from "./AssignmentSummary";
 import { RosterRow } from "./RosterRow";

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import type { MarksCell, MarksColumn, MarksRow } from "@/api/schema";
 import { Badge } from "@/components/Badge";
 import { EmptyState } from "@/components/EmptyState";
+import { formatCount } from "@/components/formatCount";
 import { HeroCard } from "@/components/HeroCard";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
@@ -13,7 +14,7 @@ import { Text } from "@/components/Text";
 import { useNow } from "@/time/hooks";
 
 import { useMarksTable } from "../hooks/marks";
-import { formatCount, formatDue, formatScore } from "../model/labels";
+import { formatDue, formatScore } from "../model/labels";
 import { isPastDue } from "../model/status";
 import { LateBadge } from "./LateBadge";
 

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 
 import type { Assignment } from "@/api/schema";
@@ -16,6 +16,7 @@ import { useIsOnline } from "@/sync/useIsOnline";
 import { useNow } from "@/time/hooks";
 
 import { useDiscardDraft } from "../hooks/useDiscardDraft";
+import { useOnEdit } from "../hooks/useOnEdit";
 import type { WorkSubmitter } from "../hooks/useSubmitWork";
 import { formatInlineInstant } from "../model/labels";
 import { isPastDue } from "../model/status";
@@ -59,20 +60,16 @@ export function SubmissionForm({
   const { draft, saveDraft, clearDraft } = useDraft<Work>(draftKey);
   const discardDraft = useDiscardDraft(assignment.id);
   const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);
-  const { control, handleSubmit, setError, watch, getValues, formState } = useForm<Work>({
+  const { control, handleSubmit, setError, subscribe, formState } = useForm<Work>({
     resolver: zodResolver(workSchema),
     defaultValues: draft ?? EMPTY_WORK,
   });
   const isRevision = assignment.submission !== null || (queuedWrite !== undefined && !isSubmitting);
 
-  useEffect(() => {
-    const subscription = watch(() => {
-      const work = getValues();
-      if (isEmptyWork(work) && !isRevision) clearDraft();
-      else saveDraft(work);
-    });
-    return () => subscription.unsubscribe();
-  }, [clearDraft, getValues, isRevision, saveDraft, watch]);
+  useOnEdit(subscribe, (work) => {
+    if (isEmptyWork(work) && !isRevision) clearDraft();
+    else saveDraft(work);
+  });
 
   const submit = handleSubmit(async (work) => {
     const error = await submitWork(work);

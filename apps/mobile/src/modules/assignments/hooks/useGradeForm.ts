@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { type Control, useForm } from "react-hook-form";
 
 import { getErrorMessage, hasErrorCode } from "@/api/ApiError";
@@ -10,6 +10,7 @@ import { useIsOnline } from "@/sync/useIsOnline";
 
 import { createGradeSchema, type GradeValues, parseMarks } from "../model/gradeForm";
 import { useGradeMutation } from "./submissions";
+import { useOnEdit } from "./useOnEdit";
 
 interface GradeDraft extends GradeValues {
   /** The version of the submission for which these values were first entered. */
@@ -38,7 +39,7 @@ export function useGradeForm(
   const { draft, saveDraft, clearDraft } = useDraft<GradeDraft>(`grade/${submission.id}`);
   const [baseUpdatedAt] = useState(draft?.baseUpdatedAt ?? submission.updatedAt);
   const mutation = useGradeMutation(submission);
-  const { control, formState, getValues, handleSubmit, setError, watch } = useForm<GradeValues>({
+  const { control, formState, handleSubmit, setError, subscribe } = useForm<GradeValues>({
     resolver: zodResolver(createGradeSchema(maxMarks)),
     defaultValues: {
       marks: draft?.marks ?? String(submission.marks ?? ""),
@@ -46,10 +47,7 @@ export function useGradeForm(
     },
   });
 
-  useEffect(() => {
-    const subscription = watch(() => saveDraft({ ...getValues(), baseUpdatedAt }));
-    return () => subscription.unsubscribe();
-  }, [baseUpdatedAt, getValues, saveDraft, watch]);
+  useOnEdit(subscribe, (values) => saveDraft({ ...values, baseUpdatedAt }));
 
   async function sendGrade({ marks, feedback }: GradeValues): Promise<void> {
     if (!isOnline) {

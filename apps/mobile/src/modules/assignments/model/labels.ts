@@ -1,13 +1,9 @@
+import { formatCount } from "@/components/formatCount";
 import { formatInstant } from "@/time/format";
 
 interface LocalNow {
   date: string;
   timeZone: string;
-}
-
-/** "1 submission" or "3 submissions" */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 /** "10 marks" */

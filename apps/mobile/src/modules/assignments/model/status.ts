@@ -36,7 +36,9 @@ export function groupByStudentStatus(
   };
 }
 
-export function countUngraded(progress: GradingProgress | null): number {
+export function countUngraded(
+  progress: Pick<GradingProgress, "submittedCount" | "gradedCount"> | null,
+): number {
   return progress ? progress.submittedCount - progress.gradedCount : 0;
 }
 

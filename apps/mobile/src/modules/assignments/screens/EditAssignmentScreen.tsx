@@ -7,6 +7,7 @@ import { useCurrentUser } from "@/api/account";
 import type { Assignment } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/confirm";
+import { formatCount } from "@/components/formatCount";
 import { FormScreen } from "@/components/FormScreen";
 import { Text } from "@/components/Text";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
@@ -22,7 +23,6 @@ import {
   toAssignmentValues,
 } from "../model/assignmentForm";
 import { buildDeleteAssignmentWrite, buildUpdateAssignmentWrite } from "../model/assignmentWrites";
-import { formatCount } from "../model/labels";
 
 const TITLE = "Edit assignment";
 
