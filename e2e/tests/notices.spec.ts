@@ -97,6 +97,25 @@ test("notices sent while the phone was offline arrive on reconnecting", async ({
   await expect(page.getByRole("button", { name: /^Unread, / })).toHaveCount(2);
 });
 
+test("reading notices lowers the unread count", async ({ page, college }) => {
+  const student = await college.createStudent();
+  await announceToEveryone(college.admin, "Sports day");
+  await announceToEveryone(college.admin, "Library hours");
+  await signIn(page, student);
+  await page.goto("/notices");
+
+  await Promise.all([
+    page.waitForResponse("**/notices/*/read"),
+    page.getByRole("button", { name: /^Unread, Sports day/ }).click(),
+  ]);
+  await page.getByRole("button", { name: "Close" }).click();
+  await expect(page.getByText("1 unread")).toBeVisible();
+  await page.getByRole("button", { name: "Mark all read" }).click();
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(page.getByRole("button", { name: "Notices", exact: true })).toBeVisible();
+});
+
 test("a timetable notice opens the timetable tab", async ({ page, college }) => {
   const { course, faculty, section, student } = await college.createClass();
   const slot = await college.createSlot({

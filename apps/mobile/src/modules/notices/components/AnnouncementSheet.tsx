@@ -8,6 +8,7 @@ import { Sheet } from "@/components/Sheet";
 import { SkeletonRows } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { LinkedText } from "@/modules/content/components/LinkedText";
 import { formatInstant } from "@/time/format";
 import { useNow } from "@/time/hooks";
 
@@ -28,7 +29,7 @@ function AnnouncementDetails({ announcement }: { announcement: Announcement }): 
           </Text>
         </Column>
       </Row>
-      {body ? <Text selectable>{body}</Text> : null}
+      {body ? <LinkedText text={body} /> : null}
     </>
   );
 }

@@ -39,7 +39,7 @@ export function NoticeRow({ notice, onPress }: NoticeRowProps): ReactElement {
             {title}
           </Text>
           {body ? (
-            <Text variant="caption" color="secondary" numberOfLines={2}>
+            <Text variant="caption" color="secondary" numberOfLines={3}>
               {body}
             </Text>
           ) : null}

@@ -1,11 +1,11 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { useStore } from "zustand";
 
 import type { ApiError } from "@/api/ApiError";
 import { useApiInfiniteQuery, useApiQuery } from "@/api/queries";
 import type { Announcement, Notice, NoticeReadRange } from "@/api/schema";
-import type { PendingWrite } from "@/sync/pendingWrite";
-import { usePendingWrites, useSyncedList, useSyncedRecord } from "@/sync/usePendingWrites";
+import { useSyncedList, useSyncedRecord, useWriteQueue } from "@/sync/usePendingWrites";
 
 import { READ_RANGE_RECORD } from "../model/noticeWrites";
 
@@ -32,16 +32,15 @@ export function useNotices(): NoticeList {
   return { query, notices };
 }
 
-function isQueued(write: PendingWrite): boolean {
-  return write.status !== "failed";
-}
-
-/** The server's count, less the notices whose "mark read" write is still queued. */
+/** The server's count, less the "mark read" writes that it does not reflect yet. */
 export function useUnreadCount(): number {
-  const serverCount = useApiQuery("/notices/unread-count", {}).data?.unreadCount ?? 0;
-  const queuedReadCount = usePendingWrites("notice").filter(isQueued).length;
-  const isMarkAllQueued = usePendingWrites(READ_RANGE_RECORD.type).some(isQueued);
-  return isMarkAllQueued ? 0 : Math.max(0, serverCount - queuedReadCount);
+  const { data, isFetching } = useApiQuery("/notices/unread-count", {});
+  const { writes, savedWrites } = useStore(useWriteQueue().state);
+  const recordTypes = [...writes, ...(isFetching ? savedWrites : [])]
+    .filter((write) => write.status !== "failed")
+    .map((write) => write.description.record.type);
+  if (!data || recordTypes.includes(READ_RANGE_RECORD.type)) return 0;
+  return Math.max(0, data.unreadCount - recordTypes.filter((type) => type === "notice").length);
 }
 
 export function useAnnouncementQuery(id: string): UseQueryResult<Announcement, ApiError> {

@@ -14,7 +14,7 @@ export const TARGET_ICONS: Record<NoticeTarget, { icon: IconName; tone: Tone }> 
   timetable: { icon: "calendar", tone: "info" },
 };
 
-const COMMON_PATHS: GetPath[] = ["/notices", "/notices/unread-count"];
+const COMMON_PATHS: GetPath[] = ["/home", "/notices", "/notices/unread-count"];
 const COURSEWORK_PATHS: GetPath[] = [
   "/assignments",
   "/assignments/{id}",
@@ -32,9 +32,9 @@ const PATHS_BY_TARGET: Record<NoticeTarget, GetPath[]> = {
 };
 
 /** The API paths whose cached responses `notices` make out of date. */
-export function listAffectedPaths(notices: Notice[]): string[] {
+export function listAffectedPaths(notices: Notice[]): GetPath[] {
   const targetPaths = notices.flatMap((notice) => PATHS_BY_TARGET[notice.targetType]);
-  return [...new Set(["/home", ...COMMON_PATHS, ...targetPaths])];
+  return [...new Set([...COMMON_PATHS, ...targetPaths])];
 }
 
 /** Null when the target has been deleted. */
