@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { systemClock } from "@/device/adapters/clock";
 import { sqliteDatabase } from "@/device/adapters/database";
 import { systemFetch } from "@/device/adapters/fetch";
+import { deviceFileSharing } from "@/device/adapters/fileSharing";
 import { createDeviceFileStore } from "@/device/adapters/fileStore";
 import { deviceHaptics } from "@/device/adapters/haptics";
 import { NativeDateTimePicker } from "@/device/adapters/NativeDateTimePicker";
@@ -17,6 +18,7 @@ import { deviceTextSharing } from "@/device/adapters/textSharing";
 import type { Services } from "@/device/services";
 
 import { BrowserDateTimePicker } from "./fakes/BrowserDateTimePicker";
+import { browserFileSharing } from "./fakes/fileSharing";
 import { createBrowserFileStore } from "./fakes/fileStore";
 import { createFakeNotifications } from "./fakes/notifications";
 import { createScriptedPushService } from "./fakes/push";
@@ -52,6 +54,7 @@ export function createDevServices(): Services {
     directoryUrl: getDirectoryUrl(),
     documentFiles: createFileStore("document"),
     fetch: systemFetch,
+    fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
     haptics: deviceHaptics,
     keyValueStore: localStorage,
     network: netInfoNetwork,

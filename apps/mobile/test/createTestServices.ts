@@ -59,6 +59,7 @@ export function createTestServices(server: FakeServer) {
     directoryUrl: "https://directory.example",
     documentFiles: createInMemoryFileStore(),
     fetch: server.fetch,
+    fileSharing: { shareSpreadsheet: jest.fn(), deleteSharedFiles: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     keyValueStore: createInMemoryKeyValueStore(),
     network: createFakeNetwork(),

@@ -22,3 +22,17 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
           )
       END
 $$;
+
+-- The totals of the saved sheets that a report's filter selects. A NULL `section` selects all sections.
+CREATE FUNCTION list_report_sheets(tenant uuid, course_ids uuid[], section uuid, from_date date, to_date date)
+RETURNS SETOF attendance_sheet_totals
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT * FROM attendance_sheet_totals
+    WHERE tenant_id = tenant AND course_id = ANY(course_ids) AND (section IS NULL OR section_id = section)
+      AND date BETWEEN from_date AND to_date AND total_count > 0
+$$;
+
+-- The date in `period` that is nearest to `target_date`.
+CREATE FUNCTION clamp_date(target_date date, period daterange) RETURNS date
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN greatest(lower(period), least(target_date, upper(period) - 1));

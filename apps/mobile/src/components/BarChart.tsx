@@ -11,7 +11,8 @@ import { Text } from "./Text";
 
 export interface Bar {
   key: string;
-  label: string;
+  /** Omitted where the bars are too narrow for text. */
+  label?: string;
   /** Null when there is no data. */
   value: number | null;
   tone?: Tone;
@@ -44,15 +45,17 @@ export function BarChart({ bars, maxValue, threshold, height = 80 }: BarChartPro
               ]}
             />
           </View>
-          <Text
-            variant={highlighted ? "smallStrong" : "small"}
-            color={highlighted ? "default" : "secondary"}
-            align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {label}
-          </Text>
+          {label !== undefined && (
+            <Text
+              variant={highlighted ? "smallStrong" : "small"}
+              color={highlighted ? "default" : "secondary"}
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </Text>
+          )}
         </View>
       ))}
       {threshold !== undefined && (

@@ -4,6 +4,7 @@ import type { Clock } from "./clock";
 import type { DatabaseService } from "./database";
 import type { DateTimePickerProps } from "./dateTimePicker";
 import type { Fetch } from "./fetch";
+import type { FileSharing } from "./fileSharing";
 import type { FileStore } from "./fileStore";
 import type { Haptics } from "./haptics";
 import type { NetworkService } from "./network";
@@ -29,6 +30,7 @@ export interface Services {
   /** Files that stay until the app deletes them. */
   documentFiles: FileStore;
   fetch: Fetch;
+  fileSharing: FileSharing;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   network: NetworkService;

@@ -9,3 +9,4 @@ pub mod page;
 pub mod router;
 pub mod version;
 pub mod write;
+pub mod xlsx;

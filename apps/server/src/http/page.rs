@@ -53,6 +53,17 @@ impl PageQuery {
         Page { items: rows, next_cursor }
     }
 
+    /// Pages a list that is computed whole. The cursor is the index of the previous page's last row.
+    pub fn slice_page<T>(&self, rows: Vec<T>) -> ApiResult<Page<T>> {
+        let start_index = self.decode_cursor::<usize>()?.map_or(0, |index| index.saturating_add(1));
+        let indexed_rows = rows.into_iter().enumerate().skip(start_index).collect();
+        let page = self.build_page(indexed_rows, |(index, _)| *index);
+        Ok(Page {
+            items: page.items.into_iter().map(|(_, row)| row).collect(),
+            next_cursor: page.next_cursor,
+        })
+    }
+
     fn get_page_size(&self) -> u32 {
         self.limit.unwrap_or(DEFAULT_PAGE_SIZE).clamp(1, MAX_PAGE_SIZE)
     }

@@ -4,6 +4,7 @@ import type { Services } from "../services";
 import { systemClock } from "./clock";
 import { sqliteDatabase } from "./database";
 import { systemFetch } from "./fetch";
+import { deviceFileSharing } from "./fileSharing";
 import { createDeviceFileStore } from "./fileStore";
 import { deviceHaptics } from "./haptics";
 import { createDeviceKeyValueStore } from "./keyValueStore";
@@ -27,6 +28,7 @@ export function createDeviceServices(directoryUrl: string): Services {
     directoryUrl,
     documentFiles: createDeviceFileStore("document"),
     fetch: systemFetch,
+    fileSharing: deviceFileSharing,
     haptics: deviceHaptics,
     keyValueStore: createDeviceKeyValueStore(),
     network: netInfoNetwork,

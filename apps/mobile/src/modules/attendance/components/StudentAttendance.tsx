@@ -8,6 +8,7 @@ import { ListScreen } from "@/components/ListScreen";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
 import { SkeletonCards, SkeletonRows } from "@/components/Skeleton";
+import { HistoryButton } from "@/modules/reports/components/HistoryButton";
 import { formatRelativeDate } from "@/time/format";
 import { useToday } from "@/time/hooks";
 
@@ -74,6 +75,7 @@ export function StudentAttendance({
     <ListScreen
       title={studentId && summary ? summary.studentName : "Attendance"}
       eyebrow={(studentId && summary?.rollNumber) || undefined}
+      actions={studentId && <HistoryButton studentId={studentId} />}
       query={summary ? recordsQuery : summaryQuery}
       onRefresh={() => Promise.all([summaryQuery.refetch(), recordsQuery.refetch()])}
       skeleton={

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
+import { HistoryButton } from "@/modules/reports/components/HistoryButton";
 import { formatDate, formatMonth } from "@/time/format";
 
 import { useAttendanceRecords, useAttendanceSummary } from "../hooks/summaryQueries";
@@ -33,6 +34,7 @@ export function StudentCourseAttendance({
     <ListScreen
       title={studentId && summary ? summary.studentName : "Attendance"}
       eyebrow={course?.courseTitle}
+      actions={studentId && <HistoryButton studentId={studentId} courseId={courseId} />}
       query={recordsQuery}
       onRefresh={() => Promise.all([summaryQuery.refetch(), recordsQuery.refetch()])}
       listHeader={

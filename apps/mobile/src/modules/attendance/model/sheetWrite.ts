@@ -23,6 +23,11 @@ const AFFECTED_PATHS = [
   "/courses/{id}/attendance/students",
   "/courses/{id}/attendance/dates",
   "/home",
+  "/reports/attendance",
+  "/reports/changes",
+  "/reports/register",
+  "/reports/shortage",
+  "/reports/unmarked",
 ];
 
 function buildRecordFields({ studentId, name, status, note }: SheetRecord): WriteField[] {

@@ -11,7 +11,7 @@ import { useAccountStorage } from "@/sync/useAccountStorage";
  */
 export function usePrepareSignOut(): () => Promise<boolean> {
   const { cache, queue } = useAccountStorage();
-  const { cacheFiles } = useServices();
+  const { cacheFiles, fileSharing } = useServices();
   const account = useAccount();
   return async () => {
     const unsentCount = queue.writes.length;
@@ -24,6 +24,7 @@ export function usePrepareSignOut(): () => Promise<boolean> {
     if (!isConfirmed) return false;
     await cache.erase();
     await cacheFiles.deleteDirectory(getPhotoCacheDirectory(account.key));
+    await fileSharing.deleteSharedFiles();
     return true;
   };
 }

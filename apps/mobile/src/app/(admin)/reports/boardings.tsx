@@ -1,0 +1,1 @@
+export { BoardingsReportScreen as default } from "@/modules/reports/screens/BoardingsReportScreen";

@@ -1,0 +1,1 @@
+export { ChangesScreen as default } from "@/modules/reports/screens/ChangesScreen";

@@ -1,0 +1,1 @@
+export { MarksReportScreen as default } from "@/modules/reports/screens/MarksReportScreen";

@@ -1,0 +1,1 @@
+export { ShortageScreen as default } from "@/modules/reports/screens/ShortageScreen";

@@ -1,0 +1,1 @@
+export { ReportsTabScreen as default } from "@/modules/reports/screens/OverviewScreens";
