@@ -90,7 +90,7 @@ export function AdminOverview({ home }: { home: AdminHome }): ReactElement {
         <ListRow
           icon="settings"
           title="Settings"
-          subtitle="Time zone, region and attendance minimum"
+          subtitle="Time zone and attendance minimum"
           onPress={() => router.push("/settings")}
         />
       </RowGroup>

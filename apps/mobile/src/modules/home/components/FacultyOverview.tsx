@@ -68,11 +68,12 @@ export function FacultyOverview({ home }: { home: FacultyHome }): ReactElement {
         </>
       )}
 
+      <SectionHeader title="Your courses" />
       <RowGroup>
         <ListRow
           icon="bar-chart"
           title="Reports"
-          subtitle="Attendance and marks in your courses"
+          subtitle="Attendance, registers and marks"
           onPress={() => router.push("/reports/overview")}
         />
       </RowGroup>
