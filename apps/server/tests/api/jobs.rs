@@ -16,7 +16,7 @@ async fn count_keys_after_cleanup(pool: PgPool, key_age: TimeDelta) -> i64 {
     sqlx::query_scalar("SELECT count(*) FROM idempotency_keys").fetch_one(&pool).await.unwrap()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn only_one_replica_performs_a_run(pool: PgPool) {
     let (first_replica, second_replica) = (TestApp::new(pool.clone()), TestApp::new(pool));
 
@@ -28,7 +28,7 @@ async fn only_one_replica_performs_a_run(pool: PgPool) {
     assert_ne!(first_result.unwrap(), second_result.unwrap());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn job_runs_again_after_its_interval(pool: PgPool) {
     let app = TestApp::new(pool);
     run_job(&app.state, Job::SendDueReminders).await.unwrap();
@@ -38,7 +38,7 @@ async fn job_runs_again_after_its_interval(pool: PgPool) {
     assert!(run_job(&app.state, Job::SendDueReminders).await.unwrap());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn scheduler_accepts_every_cron_expression(pool: PgPool) {
     let mut scheduler = start_scheduler(&TestApp::new(pool).state).await.unwrap();
 
@@ -46,12 +46,12 @@ async fn scheduler_accepts_every_cron_expression(pool: PgPool) {
     scheduler.shutdown().await.unwrap();
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn idempotency_key_is_kept_for_180_days(pool: PgPool) {
     assert_eq!(count_keys_after_cleanup(pool, TimeDelta::days(180)).await, 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn idempotency_key_is_deleted_after_180_days(pool: PgPool) {
     assert_eq!(count_keys_after_cleanup(pool, TimeDelta::days(181)).await, 0);
 }

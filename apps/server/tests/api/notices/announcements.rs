@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::{announce_to_everyone, send_announcement};
 use crate::support::{College, ResponseExt};
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn announcement_to_everyone_stays_within_the_tenant(pool: PgPool) {
     let college = College::new(pool).await;
     let student = college.create_user("student", "Asha Rao").await;
@@ -16,7 +16,7 @@ async fn announcement_to_everyone_stays_within_the_tenant(pool: PgPool) {
     assert!(college.list_notice_titles(&other_college.admin).await.is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn announcement_to_a_role_reaches_only_that_role(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -27,7 +27,7 @@ async fn announcement_to_a_role_reaches_only_that_role(pool: PgPool) {
     assert!(college.list_notice_titles(&class.student).await.is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn announcement_to_sections_reaches_each_current_member_once(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -43,7 +43,7 @@ async fn announcement_to_sections_reaches_each_current_member_once(pool: PgPool)
     assert_eq!(college.list_notice_titles(&class.student).await, ["Lab coats"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn announcement_to_a_route_reaches_only_its_riders(pool: PgPool) {
     let college = College::new(pool).await;
     let rider = college.create_user("student", "Asha Rao").await;
@@ -59,7 +59,7 @@ async fn announcement_to_a_route_reaches_only_its_riders(pool: PgPool) {
     assert_eq!(college.list_notice_titles(&rider).await, ["Bus delayed"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn author_gets_a_copy_that_is_already_read(pool: PgPool) {
     let college = College::new(pool).await;
     college.create_user("student", "Asha Rao").await;
@@ -69,7 +69,7 @@ async fn author_gets_a_copy_that_is_already_read(pool: PgPool) {
     assert_eq!(college.admin.get("/notices").await.get_items()[0]["read"], true);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn notice_holds_an_excerpt_and_the_announcement_the_whole_body(pool: PgPool) {
     let college = College::new(pool).await;
     let student = college.create_user("student", "Asha Rao").await;
@@ -82,7 +82,7 @@ async fn notice_holds_an_excerpt_and_the_announcement_the_whole_body(pool: PgPoo
     assert_eq!(student.get(&format!("/announcements/{id}")).await.get_body()["body"], body);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn user_outside_the_audience_cannot_read_an_announcement(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -92,7 +92,7 @@ async fn user_outside_the_audience_cannot_read_an_announcement(pool: PgPool) {
     class.student.get(&format!("/announcements/{id}")).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn empty_audience_is_refused(pool: PgPool) {
     let college = College::new(pool).await;
     college.create_user("student", "Asha Rao").await;
@@ -102,7 +102,7 @@ async fn empty_audience_is_refused(pool: PgPool) {
     assert!(response.assert_problem(422, "validation_failed")["fieldErrors"]["audience"].is_string());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_tenants_section_is_not_found(pool: PgPool) {
     let college = College::new(pool).await;
     let other_class = college.app.create_college("HIT").await.create_class("CS301").await;
@@ -112,7 +112,7 @@ async fn another_tenants_section_is_not_found(pool: PgPool) {
     send_announcement(&college, "Hello", audience).await.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_cannot_send_an_announcement(pool: PgPool) {
     let faculty = College::new(pool).await.create_user("faculty", "Meera Nair").await;
 

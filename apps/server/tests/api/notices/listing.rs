@@ -22,7 +22,7 @@ async fn get_read_path(user: &TestUser) -> String {
     format!("/notices/{}/read", user.get("/notices").await.get_items()[0]["id"].as_str().unwrap())
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn notices_are_paged_newest_first(pool: PgPool) {
     let student = create_recipient(&College::new(pool).await).await;
 
@@ -35,7 +35,7 @@ async fn notices_are_paged_newest_first(pool: PgPool) {
     assert_eq!(last_page["nextCursor"], Value::Null);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marking_a_notice_read_lowers_the_unread_count(pool: PgPool) {
     let student = create_recipient(&College::new(pool).await).await;
 
@@ -44,7 +44,7 @@ async fn marking_a_notice_read_lowers_the_unread_count(pool: PgPool) {
     assert_eq!(get_unread_count(&student).await, 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn another_users_notice_cannot_be_marked_read(pool: PgPool) {
     let college = College::new(pool).await;
     let student = create_recipient(&college).await;
@@ -54,7 +54,7 @@ async fn another_users_notice_cannot_be_marked_read(pool: PgPool) {
     response.assert_problem(404, "not_found");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marking_all_read_affects_only_the_caller(pool: PgPool) {
     let college = College::new(pool).await;
     let faculty = college.create_user("faculty", "Meera Nair").await;
@@ -66,7 +66,7 @@ async fn marking_all_read_affects_only_the_caller(pool: PgPool) {
     assert_eq!(get_unread_count(&faculty).await, 2);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marking_all_read_keeps_notices_after_created_until_unread(pool: PgPool) {
     let student = create_recipient(&College::new(pool).await).await;
     let older_notice = &student.get("/notices").await.get_items()[1];
@@ -79,7 +79,7 @@ async fn marking_all_read_keeps_notices_after_created_until_unread(pool: PgPool)
     assert_eq!(get_unread_count(&student).await, 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn only_a_deleted_target_is_unavailable(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;
@@ -94,7 +94,7 @@ async fn only_a_deleted_target_is_unavailable(pool: PgPool) {
     assert_eq!(notices[1]["isTargetAvailable"], true);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn grade_notice_names_the_assignment_of_its_submission(pool: PgPool) {
     let college = College::new(pool).await;
     let class = college.create_class("CS301").await;

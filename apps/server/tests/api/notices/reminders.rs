@@ -24,7 +24,7 @@ async fn count_reminders(college: &College, class: &Class) -> usize {
     titles.iter().filter(|title| *title == "Due soon in CS301 course").count()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_is_reminded_once(pool: PgPool) {
     let (college, class, _) = create_class_with_assignment(pool).await;
 
@@ -34,7 +34,7 @@ async fn student_is_reminded_once(pool: PgPool) {
     assert_eq!(count_reminders(&college, &class).await, 1);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn no_reminder_is_sent_outside_the_last_day(pool: PgPool) {
     let (college, class, _) = create_class_with_assignment(pool).await;
 
@@ -44,7 +44,7 @@ async fn no_reminder_is_sent_outside_the_last_day(pool: PgPool) {
     assert_eq!(count_reminders(&college, &class).await, 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_who_submitted_is_not_reminded(pool: PgPool) {
     let (college, class, assignment_id) = create_class_with_assignment(pool).await;
     class.student.submit_work(assignment_id, &[]).await;
@@ -54,7 +54,7 @@ async fn student_who_submitted_is_not_reminded(pool: PgPool) {
     assert_eq!(count_reminders(&college, &class).await, 0);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn new_due_time_gets_its_own_reminder(pool: PgPool) {
     let (college, class, assignment_id) = create_class_with_assignment(pool).await;
     send_reminders_at(&college, DUE_DATE_MORNING).await;

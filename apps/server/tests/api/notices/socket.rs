@@ -66,7 +66,7 @@ async fn receive_close_code(socket: &mut TestWebSocket) -> u16 {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn notice_created_on_one_replica_reaches_a_socket_on_another(pool: PgPool) {
     let (college, _replica, _, mut socket) = connect_student(pool).await;
 
@@ -75,7 +75,7 @@ async fn notice_created_on_one_replica_reaches_a_socket_on_another(pool: PgPool)
     assert_eq!(receive_notice_title(&college, &mut socket).await, "Sports day");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn socket_receives_no_notice_of_another_user(pool: PgPool) {
     let (college, _replica, _, mut socket) = connect_student(pool).await;
     college.create_user("faculty", "Meera Nair").await;
@@ -87,7 +87,7 @@ async fn socket_receives_no_notice_of_another_user(pool: PgPool) {
     assert_eq!(receive_notice_title(&college, &mut socket).await, "Sports day");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn audience_larger_than_one_notify_payload_is_delivered(pool: PgPool) {
     let (college, _replica, _, mut socket) = connect_student(pool).await;
     sqlx::query(
@@ -105,7 +105,7 @@ async fn audience_larger_than_one_notify_payload_is_delivered(pool: PgPool) {
     assert_eq!(receive_notice_title(&college, &mut socket).await, "Sports day");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn invalid_token_is_refused(pool: PgPool) {
     let replica = Replica::start(&College::new(pool).await).await;
 
@@ -114,7 +114,7 @@ async fn invalid_token_is_refused(pool: PgPool) {
     assert_eq!(receive_close_code(&mut socket).await, UNAUTHENTICATED);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn first_message_without_a_token_is_refused(pool: PgPool) {
     let replica = Replica::start(&College::new(pool).await).await;
 
@@ -123,12 +123,12 @@ async fn first_message_without_a_token_is_refused(pool: PgPool) {
     assert_eq!(receive_close_code(&mut socket).await, POLICY_VIOLATION);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn request_without_an_upgrade_is_a_problem_document(pool: PgPool) {
     TestApp::new(pool).server.get("/notices/socket").await.assert_problem(400, "malformed_request");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn disabling_the_user_closes_the_socket(pool: PgPool) {
     let (college, _replica, student, mut socket) = connect_student(pool).await;
 
@@ -137,7 +137,7 @@ async fn disabling_the_user_closes_the_socket(pool: PgPool) {
     assert_eq!(receive_close_code(&mut socket).await, RECONNECT);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn ending_the_session_closes_the_socket(pool: PgPool) {
     let (college, _replica, _, mut socket) = connect_student(pool).await;
 
@@ -146,7 +146,7 @@ async fn ending_the_session_closes_the_socket(pool: PgPool) {
     assert_eq!(receive_close_code(&mut socket).await, RECONNECT);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn deactivating_the_tenant_closes_the_socket(pool: PgPool) {
     let (college, _replica, _, mut socket) = connect_student(pool).await;
 
@@ -155,7 +155,7 @@ async fn deactivating_the_tenant_closes_the_socket(pool: PgPool) {
     assert_eq!(receive_close_code(&mut socket).await, RECONNECT);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn shutdown_closes_the_socket(pool: PgPool) {
     let (_college, replica, _, mut socket) = connect_student(pool).await;
 
@@ -164,7 +164,7 @@ async fn shutdown_closes_the_socket(pool: PgPool) {
     assert_eq!(receive_close_code(&mut socket).await, GOING_AWAY);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn lost_listener_connection_makes_clients_reconnect_and_delivery_resumes(pool: PgPool) {
     let (college, replica, student, mut socket) = connect_student(pool).await;
 
