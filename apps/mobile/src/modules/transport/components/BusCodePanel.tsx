@@ -77,8 +77,16 @@ export function BusCodePanel({ query }: { query: BusCodeQuery }): ReactElement {
   const size = useCardSize();
   const { data: busCode, error } = query;
 
-  if (error && (!busCode || isAccessEnded(error))) {
-    return <ErrorState message={error.message} onRetry={() => void query.refetch()} />;
+  if (error && isAccessEnded(error)) return <ErrorState message={error.message} />;
+  // Without data, each retry clears `error`, which would flash the skeleton.
+  if (!busCode && query.errorUpdateCount > 0) {
+    return (
+      <ErrorState
+        title="No code yet"
+        message="Check this device's connection. It tries again every few seconds."
+        onRetry={() => void query.refetch()}
+      />
+    );
   }
   return (
     <Column gap="lg" align="center" justify="center" style={styles.panel}>

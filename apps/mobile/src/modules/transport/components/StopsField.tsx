@@ -25,13 +25,13 @@ interface StopInputProps {
   control: Control<RouteFormValues>;
   stopKey: string;
   label: string;
-  autoFocus: boolean;
+  isNew: boolean;
   onSubmit(): void;
   onOpenActions(): void;
 }
 
 function StopInput(props: StopInputProps): ReactElement {
-  const { control, stopKey, label, autoFocus, onSubmit, onOpenActions } = props;
+  const { control, stopKey, label, isNew, onSubmit, onOpenActions } = props;
   const { field } = useController({ control, name: `stopNames.${stopKey}` });
   const { ref, value, onChange } = field;
   const [isFocused, setIsFocused] = useState(false);
@@ -50,7 +50,8 @@ function StopInput(props: StopInputProps): ReactElement {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         onSubmitEditing={onSubmit}
-        autoFocus={autoFocus}
+        // oxlint-disable-next-line jsx-a11y/no-autofocus -- follows the user's request to add a stop
+        autoFocus={isNew}
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="next"
@@ -129,6 +130,7 @@ export function StopsField({ form }: { form: UseFormReturn<RouteFormValues> }): 
       <Sortable.Grid
         customHandle
         data={stopKeys}
+        keyExtractor={(key) => key}
         rowGap={spacing.sm}
         dragActivationDelay={0}
         activeItemScale={1.02}
@@ -140,7 +142,7 @@ export function StopsField({ form }: { form: UseFormReturn<RouteFormValues> }): 
             control={form.control}
             stopKey={key}
             label={`Stop ${index + 1}`}
-            autoFocus={key === addedKey}
+            isNew={key === addedKey}
             onSubmit={() => focusNextStop(index)}
             onOpenActions={() => setSelectedKey(key)}
           />

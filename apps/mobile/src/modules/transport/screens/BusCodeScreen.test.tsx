@@ -106,3 +106,13 @@ test("a device with unsent writes cannot become a display", async () => {
 
   expect(await screen.findByText("Send your changes first")).toBeOnTheScreen();
 });
+
+test("a display that restarts offline is not mistaken for a revoked one", async () => {
+  const { server, services, unmount } = await startDisplay();
+  unmount();
+  server.setReachable(false);
+
+  await renderApp({ server, services });
+
+  expect(await screen.findByText("No code yet")).toBeOnTheScreen();
+});

@@ -4,6 +4,8 @@ import { renderApp } from "@test/renderApp";
 import { bus, rider, route } from "@test/transportFixtures";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+jest.mock("react-native-sortables", () => require("@test/sortablesMock"));
+
 function renderAdminScreen(url: string) {
   const server = createFakeServer();
   const users = [{ ...student, routeId: route.id }];
@@ -75,4 +77,16 @@ test("a bus without displays explains them", async () => {
   await renderAdminScreen(`/buses/${bus.id}/displays`);
 
   expect(await screen.findByText("No displays yet")).toBeOnTheScreen();
+});
+
+test("deleting a route returns to the list", async () => {
+  const { server } = await renderAdminScreen("/routes");
+  server.respond("delete", "/routes/{id}", () => undefined);
+  await pressButton(/North Loop/);
+  await pressButton("Edit route");
+
+  await pressButton("Delete route");
+  await pressButton("Delete");
+
+  expect(await screen.findByRole("button", { name: "Add route" })).toBeOnTheScreen();
 });
