@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 
 import { showToast } from "@/components/toast";
@@ -6,6 +6,8 @@ import { useAccountStorage } from "@/sync/useAccountStorage";
 
 interface DraftControls<Draft> {
   draft: Draft | undefined;
+  /** False until the value of the most recent `saveDraft` call has reached the database. */
+  isStored: boolean;
   saveDraft(draft: Draft): void;
   clearDraft(): void;
 }
@@ -18,12 +20,19 @@ function showDraftError(): void {
 export function useDraft<Draft>(draftKey: string): DraftControls<Draft> {
   const { drafts } = useAccountStorage();
   const draft = useStore(drafts.state, (state) => state[draftKey] as Draft | undefined);
+  const [unstoredDraft, setUnstoredDraft] = useState<Draft>();
   const actions = useMemo(
     () => ({
-      saveDraft: (value: Draft) => void drafts.saveDraft(draftKey, value).catch(showDraftError),
+      saveDraft: (value: Draft) => {
+        setUnstoredDraft(value);
+        drafts
+          .saveDraft(draftKey, value)
+          .then(() => setUnstoredDraft((latest) => (latest === value ? undefined : latest)))
+          .catch(showDraftError);
+      },
       clearDraft: () => void drafts.deleteDraft(draftKey).catch(showDraftError),
     }),
     [drafts, draftKey],
   );
-  return { draft, ...actions };
+  return { draft, isStored: unstoredDraft === undefined, ...actions };
 }

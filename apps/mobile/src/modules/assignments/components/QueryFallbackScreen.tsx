@@ -1,13 +1,12 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { isAccessLost } from "@/api/ApiError";
 import { EmptyState } from "@/components/EmptyState";
 import type { QueryState } from "@/components/queryState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SkeletonCards } from "@/components/Skeleton";
-
-import { isUnavailableError } from "../model/errors";
 
 interface QueryFallbackScreenProps {
   title: string;
@@ -19,7 +18,7 @@ export function QueryFallbackScreen({ title, query }: QueryFallbackScreenProps):
   const { error, fetchStatus, refetch } = query;
   return (
     <Screen title={title}>
-      {isUnavailableError(error) ? (
+      {isAccessLost(error) ? (
         <EmptyState
           icon="document-outline"
           tone="neutral"

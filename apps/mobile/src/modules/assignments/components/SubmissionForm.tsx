@@ -37,7 +37,7 @@ function TimingWarning({ dueAt }: { dueAt: string }): ReactElement | null {
       tone="warning"
       icon="cloud-offline-outline"
       title="The time your college receives it counts"
-      message={`You're offline. Reconnect by ${formatInlineInstant(dueAt, now)}, or it will be marked Late.`}
+      message={`You're offline. Reconnect before it is due (${formatInlineInstant(dueAt, now)}), or it will be marked Late.`}
     />
   );
 }
@@ -57,7 +57,7 @@ export function SubmissionForm({
   onRefresh,
 }: SubmissionFormProps): ReactElement {
   const draftKey = getSubmissionDraftKey(assignment.id);
-  const { draft, saveDraft, clearDraft } = useDraft<Work>(draftKey);
+  const { draft, isStored, saveDraft, clearDraft } = useDraft<Work>(draftKey);
   const discardDraft = useDiscardDraft(assignment.id);
   const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);
   const { control, handleSubmit, setError, subscribe, formState } = useForm<Work>({
@@ -119,7 +119,7 @@ export function SubmissionForm({
         </FormField>
         {draft && (
           <Text variant="caption" color="secondary">
-            Draft saved on this phone. Your lecturer can't see it yet.
+            Your lecturer can't see this yet. {isStored ? "Draft saved." : "Saving draft…"}
           </Text>
         )}
         {isRevision && !isSubmitting && (

@@ -2,6 +2,7 @@ import { type QueryClient, queryOptions, useQuery, useQueryClient } from "@tanst
 import { useCallback } from "react";
 
 import { useApi } from "@/api/account";
+import { isAccessLost } from "@/api/ApiError";
 import { type ApiClient, getData } from "@/api/client";
 import { useApiQuery } from "@/api/queries";
 import type { Assignment } from "@/api/schema";
@@ -10,7 +11,6 @@ import type { Synced } from "@/sync/applyPreviews";
 import { useSyncedList, useSyncedRecord } from "@/sync/usePendingWrites";
 
 import { ASSIGNMENT_RECORD_TYPE } from "../model/assignmentWrites";
-import { isUnavailableError } from "../model/errors";
 
 const PAGE_SIZE = 200;
 const LIST_QUERY_PREFIX = ["/assignments", "allPages"];
@@ -88,6 +88,6 @@ export function useAssignment(id: string): QueryState<Synced<Assignment>> {
     path: { id },
   });
   const newest = findListedAssignment(queryClient, id, dataUpdatedAt) ?? data;
-  const saved = isUnavailableError(error) ? undefined : newest;
+  const saved = isAccessLost(error) ? undefined : newest;
   return { data: useSyncedRecord(ASSIGNMENT_RECORD_TYPE, id, saved), error, fetchStatus, refetch };
 }

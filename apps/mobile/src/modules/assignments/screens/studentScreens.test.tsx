@@ -74,7 +74,7 @@ test("a typed answer survives a restart", async () => {
   const server = createServer(createAssignment());
   const { services } = await renderApp({ server, user: student, url });
   fireEvent.changeText(await screen.findByLabelText("Your answer"), "Half an answer");
-  await screen.findByText(/^Draft saved on this phone/);
+  await screen.findByText(/Draft saved\.$/);
   screen.unmount();
 
   await renderApp({ server, services, user: student, url });
@@ -92,7 +92,7 @@ test("a rejected submission stays a draft", async () => {
   await submitAnswer("Ten faults.");
 
   await screen.findAllByText("Too large.");
-  expect(await screen.findByText(/^Draft saved on this phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Draft saved\.$/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Your answer")).toHaveDisplayValue("Ten faults.");
 });
 
