@@ -18,10 +18,6 @@ import { getReceiptQueryKey } from "../model/submissionKeys";
 
 const ROSTER_PATH = "/assignments/{id}/submissions";
 
-export function useSubmission(id: string): UseQueryResult<Submission, ApiError> {
-  return useApiQuery("/submissions/{id}", { path: { id } });
-}
-
 /** Every student of the assignment's course, with their submission if any. */
 export function useRoster(assignmentId: string): UseQueryResult<SubmissionRosterEntry[], ApiError> {
   return useApiQuery(ROSTER_PATH, { path: { id: assignmentId } }, { select: ({ items }) => items });

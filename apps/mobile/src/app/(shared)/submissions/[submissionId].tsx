@@ -1,1 +1,0 @@
-export { SubmissionScreen as default } from "@/modules/assignments/screens/SubmissionScreen";
