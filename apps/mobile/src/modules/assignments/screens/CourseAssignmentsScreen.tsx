@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useCurrentUser } from "@/api/account";
-import { useCourse } from "@/modules/courses/hooks/courses";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
 
 import { StaffAssignmentList } from "../components/StaffAssignmentList";
 import { StudentAssignmentList } from "../components/StudentAssignmentList";

@@ -8,7 +8,7 @@ import { FormScreen } from "@/components/FormScreen";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
 import { useServices } from "@/device/services";
 import { CoursePickerField } from "@/modules/courses/components/CoursePickerField";
-import { useCourse } from "@/modules/courses/hooks/courses";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
 import { useWrite } from "@/sync/useWrite";
 import { useTimeZone, useToday } from "@/time/hooks";
 

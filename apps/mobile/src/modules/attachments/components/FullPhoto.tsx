@@ -5,9 +5,10 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { getErrorMessage } from "@/api/ApiError";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
-import { usePhotoUri } from "@/modules/attachments/hooks/photoQueries";
 import { useTheme } from "@/theme/ThemeProvider";
 import { spacing } from "@/theme/tokens";
+
+import { usePhotoUri } from "../hooks/photoQueries";
 
 interface FullPhotoProps {
   attachmentId: string;

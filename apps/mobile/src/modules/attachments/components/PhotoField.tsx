@@ -8,15 +8,16 @@ import { Icon, type IconName } from "@/components/Icon";
 import { Row } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
 import type { PhotoSource } from "@/device/photoPicker";
-import { PhotoTile, TILE_SIZE } from "@/modules/attachments/components/PhotoTile";
-import { PhotoViewer } from "@/modules/attachments/components/PhotoViewer";
-import { useDiscardPhotos } from "@/modules/attachments/hooks/useDiscardPhotos";
-import { usePhotoPicking } from "@/modules/attachments/hooks/usePhotoPicking";
-import { getAttachmentIds, MAX_PHOTO_COUNT, type Photo } from "@/modules/attachments/model/photos";
 import type { PendingWrite } from "@/sync/pendingWrite";
 import { makeStyles } from "@/theme/makeStyles";
 import { useTheme } from "@/theme/ThemeProvider";
 import { radii, sizes, spacing } from "@/theme/tokens";
+
+import { useDiscardPhotos } from "../hooks/useDiscardPhotos";
+import { usePhotoPicking } from "../hooks/usePhotoPicking";
+import { getAttachmentIds, MAX_PHOTO_COUNT, type Photo } from "../model/photos";
+import { PhotoTile, TILE_SIZE } from "./PhotoTile";
+import { PhotoViewer } from "./PhotoViewer";
 
 const SOURCES: readonly { source: PhotoSource; label: string; icon: IconName }[] = [
   { source: "camera", label: "Take a photo", icon: "camera-outline" },

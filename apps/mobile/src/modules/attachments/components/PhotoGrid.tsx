@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from "react";
 
 import { Row } from "@/components/Stack";
-import { PhotoTile } from "@/modules/attachments/components/PhotoTile";
-import { PhotoViewer } from "@/modules/attachments/components/PhotoViewer";
 import type { PendingWrite } from "@/sync/pendingWrite";
+
+import { PhotoTile } from "./PhotoTile";
+import { PhotoViewer } from "./PhotoViewer";
 
 interface PhotoGridProps {
   attachmentIds: readonly string[];

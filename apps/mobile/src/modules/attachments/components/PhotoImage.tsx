@@ -3,11 +3,12 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/Icon";
-import { usePhotoUri } from "@/modules/attachments/hooks/photoQueries";
-import type { PhotoSize } from "@/modules/attachments/model/loadPhoto";
 import { makeStyles } from "@/theme/makeStyles";
 import { useTheme } from "@/theme/ThemeProvider";
 import { motion, radii } from "@/theme/tokens";
+
+import { usePhotoUri } from "../hooks/photoQueries";
+import type { PhotoSize } from "../model/loadPhoto";
 
 interface PhotoImageProps {
   attachmentId: string;

@@ -3,11 +3,12 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
-import { PhotoImage } from "@/modules/attachments/components/PhotoImage";
 import type { PhotoState } from "@/sync/pendingWrite";
 import type { Tone } from "@/theme/palette";
 import { useTheme } from "@/theme/ThemeProvider";
 import { radii, spacing } from "@/theme/tokens";
+
+import { PhotoImage } from "./PhotoImage";
 
 export const TILE_SIZE = 80;
 const A4_ASPECT_RATIO = Math.SQRT1_2;

@@ -6,11 +6,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
-import { FullPhoto } from "@/modules/attachments/components/FullPhoto";
-import { ZoomableView } from "@/modules/attachments/components/ZoomableView";
 import { makeStyles } from "@/theme/makeStyles";
 import { useTheme } from "@/theme/ThemeProvider";
 import { radii, spacing } from "@/theme/tokens";
+
+import { FullPhoto } from "./FullPhoto";
+import { ZoomableView } from "./ZoomableView";
 
 interface PhotoViewerProps {
   attachmentIds: readonly string[];

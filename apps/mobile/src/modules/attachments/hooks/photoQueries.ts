@@ -7,8 +7,9 @@ import {
 
 import { useAccount } from "@/api/account";
 import { useServices } from "@/device/services";
-import { loadPhoto, type PhotoSize } from "@/modules/attachments/model/loadPhoto";
 import { NOT_PERSISTED } from "@/sync/queryPersistence";
+
+import { loadPhoto, type PhotoSize } from "../model/loadPhoto";
 
 function usePhotoQueryOptions(): (id: string, size: PhotoSize) => UseQueryOptions<string> {
   const services = useServices();

@@ -1,6 +1,7 @@
 import { useServices } from "@/device/services";
-import { getLocalPhotos, type Photo } from "@/modules/attachments/model/photos";
 import { useWriteQueue } from "@/sync/usePendingWrites";
+
+import { getLocalPhotos, type Photo } from "../model/photos";
 
 /** Returns a function that deletes the files of local photos, except those that a queued write needs. */
 export function useDiscardPhotos(): (photos: readonly Photo[]) => void {

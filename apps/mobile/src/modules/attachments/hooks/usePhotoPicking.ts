@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useAccount } from "@/api/account";
 import type { PhotoSource } from "@/device/photoPicker";
 import { useServices } from "@/device/services";
-import { importPhotos } from "@/modules/attachments/model/importPhotos";
-import type { Photo } from "@/modules/attachments/model/photos";
+
+import { importPhotos } from "../model/importPhotos";
+import type { Photo } from "../model/photos";
 
 /** Holds the account and draft that opened the picker, for as long as the picker is open. */
 const PICKER_OWNER_KEY = "photoPickerOwner";

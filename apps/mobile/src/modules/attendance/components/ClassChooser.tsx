@@ -8,7 +8,7 @@ import type { QueryState } from "@/components/queryState";
 import { SearchField } from "@/components/SearchField";
 import { Row } from "@/components/Stack";
 import { useDebouncedValue } from "@/components/useDebouncedValue";
-import { useCourses } from "@/modules/courses/hooks/courses";
+import { useCourses } from "@/modules/courses/hooks/courseQueries";
 import { useDayPeriods } from "@/modules/timetable/hooks/periodQueries";
 import { isHeld } from "@/modules/timetable/model/periods";
 import { useCourseColors } from "@/theme/courseColors";

@@ -12,7 +12,7 @@ import { Text } from "@/components/Text";
 import { formatDate, formatMonth } from "@/time/format";
 import { useToday } from "@/time/hooks";
 
-import { useCourseStudents, useMarkedDates } from "../hooks/courseQueries";
+import { useCourseStudents, useMarkedDates } from "../hooks/courseAttendanceQueries";
 import {
   formatClassCount,
   formatPercentage,

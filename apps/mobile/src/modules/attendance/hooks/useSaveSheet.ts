@@ -10,7 +10,7 @@ import { formatDate } from "@/time/format";
 import type { MarkEdits } from "../model/marks";
 import type { QueuedSheet } from "../model/queuedSheet";
 import type { SheetKey } from "../model/sheetKey";
-import { buildSaveSheetWrite } from "../model/sheetWrite";
+import { buildSaveSheetWrite } from "../model/sheetWrites";
 
 interface SheetSaver {
   /** Resolves to true once the server or the write queue holds the marks. */

@@ -3,7 +3,7 @@ import { createRecord, createSheet, sheetKey } from "@test/attendanceFixtures";
 import type { PendingWrite } from "@/sync/pendingWrite";
 
 import { applyQueuedSaves } from "./queuedSheet";
-import { buildSaveSheetWrite } from "./sheetWrite";
+import { buildSaveSheetWrite } from "./sheetWrites";
 
 const labKey = { ...sheetKey, sectionIds: ["lab"] };
 const labSheet = createSheet({ records: [createRecord("José"), createRecord("Mei")] });

@@ -9,7 +9,7 @@ import { Screen } from "@/components/Screen";
 
 import { SectionAttendance } from "../components/SectionAttendance";
 import { StudentCourseAttendance } from "../components/StudentCourseAttendance";
-import { useCourseAttendance } from "../hooks/courseQueries";
+import { useCourseAttendance } from "../hooks/courseAttendanceQueries";
 
 type RouteParams = { courseId: string; sectionId?: string };
 

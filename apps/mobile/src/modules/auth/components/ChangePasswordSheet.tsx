@@ -10,7 +10,7 @@ import { PasswordField } from "@/components/form/PasswordField";
 import { Sheet } from "@/components/Sheet";
 import { showToast } from "@/components/toast";
 
-import { changePasswordSchema, PASSWORD_HINT, type ChangePasswordValues } from "../model/schemas";
+import { changePasswordSchema, PASSWORD_HINT, type ChangePasswordValues } from "../model/authForms";
 import { showFormError } from "../model/showFormError";
 
 export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactElement {

@@ -13,7 +13,7 @@ import { TextLink } from "@/components/TextLink";
 import { useTenantClient } from "@/modules/tenants/hooks/useTenantClient";
 
 import { EMAIL_INPUT_PROPS } from "../components/emailInputProps";
-import { forgotPasswordSchema, type ForgotPasswordValues } from "../model/schemas";
+import { forgotPasswordSchema, type ForgotPasswordValues } from "../model/authForms";
 import { showFormError } from "../model/showFormError";
 
 const TITLE = "Reset your password";

@@ -14,7 +14,7 @@ import { showToast } from "@/components/toast";
 import { useTenantClient } from "@/modules/tenants/hooks/useTenantClient";
 
 import { EMAIL_INPUT_PROPS } from "../components/emailInputProps";
-import { PASSWORD_HINT, setPasswordSchema, type SetPasswordValues } from "../model/schemas";
+import { PASSWORD_HINT, setPasswordSchema, type SetPasswordValues } from "../model/authForms";
 import { showFormError } from "../model/showFormError";
 
 export function SetPasswordScreen(): ReactElement {

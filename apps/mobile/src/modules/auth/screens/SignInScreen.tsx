@@ -21,7 +21,7 @@ import { useTenantClient } from "@/modules/tenants/hooks/useTenantClient";
 import { spacing } from "@/theme/tokens";
 
 import { EMAIL_INPUT_PROPS } from "../components/emailInputProps";
-import { signInSchema, type SignInValues } from "../model/schemas";
+import { signInSchema, type SignInValues } from "../model/authForms";
 import { showFormError } from "../model/showFormError";
 
 const REJECTION_MESSAGES: Record<RejectionReason, string> = {

@@ -15,14 +15,7 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { PhotoGrid } from "@/modules/attachments/components/PhotoGrid";
 import { useDiscardPhotos } from "@/modules/attachments/hooks/useDiscardPhotos";
-import { LinkedText } from "@/modules/content/components/LinkedText";
-import { type ContentDraft, getDraftKey } from "@/modules/content/model/contentForm";
-import {
-  buildDeleteContentWrite,
-  CONTENT_RECORD_TYPE,
-} from "@/modules/content/model/contentWrites";
-import { canEditContent } from "@/modules/content/model/permissions";
-import { useCourse } from "@/modules/courses/hooks/courses";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
 import { SyncBadge } from "@/modules/sync/components/SyncBadge";
 import type { Synced } from "@/sync/applyPreviews";
 import { useDraft } from "@/sync/useDraft";
@@ -31,6 +24,11 @@ import { useWrite } from "@/sync/useWrite";
 import { useCourseColors } from "@/theme/courseColors";
 import { formatInstant } from "@/time/format";
 import { useNow } from "@/time/hooks";
+
+import { type ContentDraft, getDraftKey } from "../model/contentForm";
+import { buildDeleteContentWrite, CONTENT_RECORD_TYPE } from "../model/contentWrites";
+import { canEditContent } from "../model/permissions";
+import { LinkedText } from "./LinkedText";
 
 interface ContentArticleProps {
   item: Synced<ContentItem>;

@@ -7,10 +7,11 @@ import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
 import { PhotoField } from "@/modules/attachments/components/PhotoField";
-import { useContentForm } from "@/modules/content/hooks/useContentForm";
-import { CONTENT_RECORD_TYPE } from "@/modules/content/model/contentWrites";
-import { useCourse } from "@/modules/courses/hooks/courses";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
 import { usePendingWrites } from "@/sync/usePendingWrites";
+
+import { useContentForm } from "../hooks/useContentForm";
+import { CONTENT_RECORD_TYPE } from "../model/contentWrites";
 
 interface ContentFormProps {
   courseId: string;

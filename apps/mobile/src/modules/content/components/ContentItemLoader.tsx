@@ -5,9 +5,10 @@ import type { ContentItem } from "@/api/schema";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SkeletonCards } from "@/components/Skeleton";
-import { UnavailableScreen } from "@/modules/content/components/UnavailableScreen";
-import { useContentItem } from "@/modules/content/hooks/contentQueries";
 import type { Synced } from "@/sync/applyPreviews";
+
+import { useContentItem } from "../hooks/contentQueries";
+import { UnavailableScreen } from "./UnavailableScreen";
 
 interface ContentItemLoaderProps {
   contentId: string;

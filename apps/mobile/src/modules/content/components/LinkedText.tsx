@@ -4,7 +4,8 @@ import { StyleSheet } from "react-native";
 
 import { Text } from "@/components/Text";
 import { showToast } from "@/components/toast";
-import { splitLinks } from "@/modules/content/model/links";
+
+import { splitLinks } from "../model/links";
 
 function openLink(href: string): void {
   openURL(href).catch(() => showToast("No app on this phone can open that link.", "error"));

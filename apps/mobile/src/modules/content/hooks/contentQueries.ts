@@ -9,10 +9,11 @@ import {
 import { type ApiError, isAccessLost } from "@/api/ApiError";
 import { type GetResponse, useApiInfiniteQuery, useApiQuery } from "@/api/queries";
 import type { ContentItem } from "@/api/schema";
-import { CONTENT_RECORD_TYPE, ORDER_RECORD_TYPE } from "@/modules/content/model/contentWrites";
-import { applyOrder } from "@/modules/content/model/order";
 import type { Synced, SyncState } from "@/sync/applyPreviews";
 import { usePendingWrites, useSyncedList, useSyncedRecord } from "@/sync/usePendingWrites";
+
+import { CONTENT_RECORD_TYPE, ORDER_RECORD_TYPE } from "../model/contentWrites";
+import { applyOrder } from "../model/order";
 
 const SERVER_ORDER: { contentIds: string[] } = { contentIds: [] };
 

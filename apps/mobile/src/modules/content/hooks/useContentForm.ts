@@ -9,6 +9,10 @@ import { confirmDiscard } from "@/components/confirm";
 import { navigateBack } from "@/components/ScreenHeader";
 import { useServices } from "@/device/services";
 import { useDiscardPhotos } from "@/modules/attachments/hooks/useDiscardPhotos";
+import type { WriteOutcome } from "@/sync/pendingWrite";
+import { useDraft } from "@/sync/useDraft";
+import { useWrite } from "@/sync/useWrite";
+
 import {
   type ContentDraft,
   contentSchema,
@@ -16,14 +20,8 @@ import {
   getContentValues,
   getDraftKey,
   hasChanges,
-} from "@/modules/content/model/contentForm";
-import {
-  buildCreateContentWrite,
-  buildUpdateContentWrite,
-} from "@/modules/content/model/contentWrites";
-import type { WriteOutcome } from "@/sync/pendingWrite";
-import { useDraft } from "@/sync/useDraft";
-import { useWrite } from "@/sync/useWrite";
+} from "../model/contentForm";
+import { buildCreateContentWrite, buildUpdateContentWrite } from "../model/contentWrites";
 
 interface ContentFormControls {
   form: UseFormReturn<ContentValues>;

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ContentArticle } from "@/modules/content/components/ContentArticle";
-import { ContentItemLoader } from "@/modules/content/components/ContentItemLoader";
+import { ContentArticle } from "../components/ContentArticle";
+import { ContentItemLoader } from "../components/ContentItemLoader";
 
 export function ContentItemScreen(): ReactElement {
   const { contentId } = useLocalSearchParams<{ contentId: string }>();

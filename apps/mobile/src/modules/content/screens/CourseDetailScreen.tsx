@@ -10,16 +10,17 @@ import { ListScreen } from "@/components/ListScreen";
 import { SectionHeader } from "@/components/SectionHeader";
 import { SkeletonCards } from "@/components/Skeleton";
 import { usePrefetchPhotos } from "@/modules/attachments/hooks/photoQueries";
-import { ContentCard } from "@/modules/content/components/ContentCard";
-import { CourseHeader } from "@/modules/content/components/CourseHeader";
-import { UnavailableScreen } from "@/modules/content/components/UnavailableScreen";
-import { useCourseContent } from "@/modules/content/hooks/contentQueries";
-import { type ContentDraft, getDraftKey } from "@/modules/content/model/contentForm";
-import { listOfflinePhotoIds } from "@/modules/content/model/offlinePhotos";
-import { canEditContent } from "@/modules/content/model/permissions";
-import { useCourse } from "@/modules/courses/hooks/courses";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
 import { SyncBadge } from "@/modules/sync/components/SyncBadge";
 import { useDraft } from "@/sync/useDraft";
+
+import { ContentCard } from "../components/ContentCard";
+import { CourseHeader } from "../components/CourseHeader";
+import { UnavailableScreen } from "../components/UnavailableScreen";
+import { useCourseContent } from "../hooks/contentQueries";
+import { type ContentDraft, getDraftKey } from "../model/contentForm";
+import { listOfflinePhotoIds } from "../model/offlinePhotos";
+import { canEditContent } from "../model/permissions";
 
 export function CourseDetailScreen(): ReactElement {
   const { courseId } = useLocalSearchParams<{ courseId: string }>();

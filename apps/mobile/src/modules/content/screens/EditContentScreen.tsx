@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ContentForm } from "@/modules/content/components/ContentForm";
-import { ContentItemLoader } from "@/modules/content/components/ContentItemLoader";
+import { ContentForm } from "../components/ContentForm";
+import { ContentItemLoader } from "../components/ContentItemLoader";
 
 export function EditContentScreen(): ReactElement {
   const { contentId } = useLocalSearchParams<{ contentId: string }>();

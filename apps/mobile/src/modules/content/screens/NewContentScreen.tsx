@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ContentForm } from "@/modules/content/components/ContentForm";
+import { ContentForm } from "../components/ContentForm";
 
 export function NewContentScreen(): ReactElement {
   const { courseId } = useLocalSearchParams<{ courseId: string }>();

@@ -14,12 +14,13 @@ import { contentColumn, ScreenFrame } from "@/components/ScreenFrame";
 import { navigateBack } from "@/components/ScreenHeader";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
 import { useServices } from "@/device/services";
-import { ReorderRow } from "@/modules/content/components/ReorderRow";
-import { useCourseContent } from "@/modules/content/hooks/contentQueries";
-import { buildReorderContentWrite } from "@/modules/content/model/contentWrites";
-import { applyOrder, moveItem } from "@/modules/content/model/order";
 import { useWrite } from "@/sync/useWrite";
 import { spacing } from "@/theme/tokens";
+
+import { ReorderRow } from "../components/ReorderRow";
+import { useCourseContent } from "../hooks/contentQueries";
+import { buildReorderContentWrite } from "../model/contentWrites";
+import { applyOrder, moveItem } from "../model/order";
 
 export function ReorderContentScreen(): ReactElement {
   const { courseId } = useLocalSearchParams<{ courseId: string }>();

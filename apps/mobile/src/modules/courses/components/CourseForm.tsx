@@ -13,7 +13,7 @@ import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
 import { useServices } from "@/device/services";
 import { useSectionOptions } from "@/modules/sections/hooks/useSectionOptions";
 import { TermPickerField } from "@/modules/terms/components/TermPickerField";
-import { useTerms } from "@/modules/terms/hooks/terms";
+import { useTerms } from "@/modules/terms/hooks/termQueries";
 import { useUserOptions } from "@/modules/users/hooks/useUserOptions";
 import { useWrite } from "@/sync/useWrite";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { FieldProps } from "@/components/form/FieldFrame";
 import { SelectField } from "@/components/form/SelectField";
 
-import { useCourse, type CourseFilter } from "../hooks/courses";
+import { useCourse, type CourseFilter } from "../hooks/courseQueries";
 import { useCourseOptions } from "../hooks/useCourseOptions";
 import { toCourseOption } from "../model/courseLabels";
 

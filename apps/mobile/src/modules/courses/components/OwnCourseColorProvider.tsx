@@ -2,7 +2,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from "react";
 
 import { CourseColorProvider } from "@/theme/courseColors";
 
-import { useCourses } from "../hooks/courses";
+import { useCourses } from "../hooks/courseQueries";
 
 /** Gives the signed-in user's current courses distinct colours. */
 export function OwnCourseColorProvider({ children }: PropsWithChildren): ReactElement {

@@ -4,7 +4,7 @@ import type { PickerSource } from "@/components/form/pickerOptions";
 import { useSyncedList } from "@/sync/usePendingWrites";
 
 import { toCourseOption } from "../model/courseLabels";
-import { useCourses, type CourseFilter } from "./courses";
+import { useCourses, type CourseFilter } from "./courseQueries";
 
 /** The options of a course picker, searched on the server. `filter.scope` defaults to "active". */
 export function useCourseOptions(filter?: CourseFilter): PickerSource {

@@ -8,11 +8,11 @@ import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
 import { SearchField } from "@/components/SearchField";
 import { useDebouncedValue } from "@/components/useDebouncedValue";
-import { useTerms } from "@/modules/terms/hooks/terms";
+import { useTerms } from "@/modules/terms/hooks/termQueries";
 import { useSyncedList } from "@/sync/usePendingWrites";
 
 import { CourseRow } from "../components/CourseRow";
-import { useCourses } from "../hooks/courses";
+import { useCourses } from "../hooks/courseQueries";
 
 /** The admin's list of courses: those that have not ended, or those of one term. */
 export function AllCoursesScreen(): ReactElement {

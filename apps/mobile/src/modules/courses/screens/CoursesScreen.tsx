@@ -8,7 +8,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { SkeletonCards } from "@/components/Skeleton";
 
 import { CourseCard } from "../components/CourseCard";
-import { useCourses } from "../hooks/courses";
+import { useCourses } from "../hooks/courseQueries";
 import { getCourseGroupTitle, sortCoursesByGroup } from "../model/courseGroups";
 
 type Scope = "active" | "past";

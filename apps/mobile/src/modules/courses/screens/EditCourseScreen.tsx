@@ -7,7 +7,7 @@ import { SkeletonCards } from "@/components/Skeleton";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 
 import { CourseForm } from "../components/CourseForm";
-import { useCourse } from "../hooks/courses";
+import { useCourse } from "../hooks/courseQueries";
 import { toCourseValues } from "../model/courseForm";
 
 export function EditCourseScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useTerms } from "@/modules/terms/hooks/terms";
+import { useTerms } from "@/modules/terms/hooks/termQueries";
 
 import { CourseForm } from "../components/CourseForm";
 

@@ -15,7 +15,7 @@ import { useToday } from "@/time/hooks";
 import { CalendarEntryRow } from "../components/CalendarEntryRow";
 import { ClosureSheet } from "../components/ClosureSheet";
 import { HolidaySheet } from "../components/HolidaySheet";
-import { useHolidayCalendar } from "../hooks/holidays";
+import { useHolidayCalendar } from "../hooks/holidayQueries";
 import { useCalendarEntries } from "../hooks/useCalendarEntries";
 import { isRemoved, type CalendarEntry } from "../model/calendarEntries";
 import { getYear } from "../model/holidayDates";

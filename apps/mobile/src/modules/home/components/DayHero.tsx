@@ -5,7 +5,7 @@ import { Badge } from "@/components/Badge";
 import { HeroCard } from "@/components/HeroCard";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { useHolidays } from "@/modules/holidays/hooks/holidays";
+import { useHolidays } from "@/modules/holidays/hooks/holidayQueries";
 import { describeChange } from "@/modules/timetable/model/periods";
 import { formatTimeRange } from "@/time/format";
 import { useNow } from "@/time/hooks";

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Chip } from "@/components/Chip";
-import { useCourse } from "@/modules/courses/hooks/courses";
-import { useSection } from "@/modules/sections/hooks/sections";
-import { useTerms } from "@/modules/terms/hooks/terms";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
+import { useSection } from "@/modules/sections/hooks/sectionQueries";
+import { useTerms } from "@/modules/terms/hooks/termQueries";
 import { spacing } from "@/theme/tokens";
 import { formatDateRange } from "@/time/format";
 import { useToday } from "@/time/hooks";

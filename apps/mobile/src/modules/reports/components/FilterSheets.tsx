@@ -4,7 +4,7 @@ import type { PickerSource } from "@/components/form/pickerOptions";
 import { PickerSheet } from "@/components/form/PickerSheet";
 import { useCourseOptions } from "@/modules/courses/hooks/useCourseOptions";
 import { useSectionOptions } from "@/modules/sections/hooks/useSectionOptions";
-import { useTerms } from "@/modules/terms/hooks/terms";
+import { useTerms } from "@/modules/terms/hooks/termQueries";
 import { formatDateRange } from "@/time/format";
 
 import type { FilterState } from "../hooks/useReportFilter";

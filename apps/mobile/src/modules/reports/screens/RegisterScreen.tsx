@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { useCourse } from "@/modules/courses/hooks/courses";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
 
 import { ExportButton } from "../components/ExportButton";
 import { FilterBar } from "../components/FilterBar";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { FieldProps } from "@/components/form/FieldFrame";
 import { SelectField } from "@/components/form/SelectField";
 
-import { useSection } from "../hooks/sections";
+import { useSection } from "../hooks/sectionQueries";
 import { useSectionOptions } from "../hooks/useSectionOptions";
 import { toSectionOption } from "../model/sectionLabels";
 

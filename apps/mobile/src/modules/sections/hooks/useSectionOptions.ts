@@ -4,7 +4,7 @@ import type { PickerSource } from "@/components/form/pickerOptions";
 import { useSyncedList } from "@/sync/usePendingWrites";
 
 import { toSectionOption } from "../model/sectionLabels";
-import { useSections } from "./sections";
+import { useSections } from "./sectionQueries";
 
 /** The options of a section picker, searched on the server. */
 export function useSectionOptions(): PickerSource {

@@ -11,7 +11,7 @@ import { SyncBadge } from "@/modules/sync/components/SyncBadge";
 import { useSyncedList } from "@/sync/usePendingWrites";
 
 import { SectionSheet } from "../components/SectionSheet";
-import { useSections } from "../hooks/sections";
+import { useSections } from "../hooks/sectionQueries";
 import { describeSection } from "../model/sectionLabels";
 
 export function SectionsScreen(): ReactElement {

@@ -4,7 +4,7 @@ import type { FieldProps } from "@/components/form/FieldFrame";
 import { filterOptions } from "@/components/form/pickerOptions";
 import { SelectField } from "@/components/form/SelectField";
 
-import type { OptionsQuery } from "../hooks/settingsOptions";
+import type { OptionsQuery } from "../hooks/settingsQueries";
 
 interface SettingPickerFieldProps extends FieldProps {
   query: OptionsQuery;

@@ -14,7 +14,7 @@ import { useSyncedRecord } from "@/sync/usePendingWrites";
 import { useWrite } from "@/sync/useWrite";
 
 import { SettingPickerField } from "../components/SettingPickerField";
-import { useCountryOptions, useRegionOptions, useTimeZoneOptions } from "../hooks/settingsOptions";
+import { useCountryOptions, useRegionOptions, useTimeZoneOptions } from "../hooks/settingsQueries";
 import {
   buildUpdateSettingsWrite,
   settingsFormSchema,

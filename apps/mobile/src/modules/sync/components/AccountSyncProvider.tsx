@@ -4,8 +4,9 @@ import { useApi } from "@/api/account";
 import { ScreenBannerProvider } from "@/components/ScreenBanner";
 import { useServices } from "@/device/services";
 import { createPhotoTransport } from "@/modules/attachments/model/photoTransport";
-import { SyncBanner } from "@/modules/sync/components/SyncBanner";
 import { SyncProvider } from "@/sync/SyncProvider";
+
+import { SyncBanner } from "./SyncBanner";
 
 const banner = <SyncBanner />;
 

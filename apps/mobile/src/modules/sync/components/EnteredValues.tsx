@@ -4,11 +4,12 @@ import { View } from "react-native";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TextLink } from "@/components/TextLink";
-import { EMPTY_VALUE } from "@/modules/sync/model/review";
 import type { PendingWrite, PhotoState } from "@/sync/pendingWrite";
 import type { WriteField } from "@/sync/write";
 import { makeStyles } from "@/theme/makeStyles";
 import { radii, spacing } from "@/theme/tokens";
+
+import { EMPTY_VALUE } from "../model/review";
 
 const COLLAPSED_ROW_COUNT = 8;
 

@@ -7,14 +7,15 @@ import type { IconName } from "@/components/Icon";
 import { IconBox } from "@/components/IconBox";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { EnteredValues } from "@/modules/sync/components/EnteredValues";
-import { describeWriteStatus } from "@/modules/sync/model/syncMessages";
 import { findPrerequisites, type PendingWrite } from "@/sync/pendingWrite";
 import { useIsOnline } from "@/sync/useIsOnline";
 import { usePendingWrites, useWriteQueue } from "@/sync/usePendingWrites";
 import type { WriteDescription } from "@/sync/write";
 import { formatInstant } from "@/time/format";
 import { useNow } from "@/time/hooks";
+
+import { describeWriteStatus } from "../model/syncMessages";
+import { EnteredValues } from "./EnteredValues";
 
 const ACTION_ICONS: Record<WriteDescription["action"], IconName> = {
   create: "add-circle-outline",

@@ -5,14 +5,15 @@ import { Callout } from "@/components/Callout";
 import { QueryView } from "@/components/QueryView";
 import { Sheet } from "@/components/Sheet";
 import { Column } from "@/components/Stack";
-import { ReviewTable } from "@/modules/sync/components/ReviewTable";
-import { useServerRecord } from "@/modules/sync/hooks/useServerRecord";
-import { buildReviewRows } from "@/modules/sync/model/review";
 import { getRecordVersion } from "@/sync/baseVersion";
 import type { PendingWrite } from "@/sync/pendingWrite";
 import { useWriteQueue } from "@/sync/usePendingWrites";
 import type { ReviewSource } from "@/sync/write";
 import { useTimeZone } from "@/time/hooks";
+
+import { useServerRecord } from "../hooks/useServerRecord";
+import { buildReviewRows } from "../model/review";
+import { ReviewTable } from "./ReviewTable";
 
 interface ReviewSheetProps {
   write: PendingWrite;

@@ -3,9 +3,10 @@ import { View } from "react-native";
 
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import type { ReviewRow } from "@/modules/sync/model/review";
 import { makeStyles } from "@/theme/makeStyles";
 import { radii, spacing } from "@/theme/tokens";
+
+import type { ReviewRow } from "../model/review";
 
 /** The user's values beside the server's. */
 export function ReviewTable({ rows }: { rows: ReviewRow[] }): ReactElement {

@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Pill } from "@/components/Pill";
-import { useLastSyncTime } from "@/modules/sync/hooks/useLastSyncTime";
-import { getBannerMessage } from "@/modules/sync/model/syncMessages";
 import { useIsOnline } from "@/sync/useIsOnline";
 import { usePendingWrites } from "@/sync/usePendingWrites";
+
+import { useLastSyncTime } from "../hooks/useLastSyncTime";
+import { getBannerMessage } from "../model/syncMessages";
 
 export function SyncBanner(): ReactElement | null {
   const isOnline = useIsOnline();

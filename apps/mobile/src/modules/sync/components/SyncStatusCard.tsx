@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
-import { useLastSyncTime } from "@/modules/sync/hooks/useLastSyncTime";
 import { useIsOnline } from "@/sync/useIsOnline";
+
+import { useLastSyncTime } from "../hooks/useLastSyncTime";
 
 export function SyncStatusCard(): ReactElement {
   const isOnline = useIsOnline();

@@ -2,8 +2,9 @@ import { useAccount } from "@/api/account";
 import { confirmAction } from "@/components/confirm";
 import { useServices } from "@/device/services";
 import { getPhotoCacheDirectory } from "@/modules/attachments/model/photos";
-import { getSignOutMessage } from "@/modules/sync/model/syncMessages";
 import { useAccountStorage } from "@/sync/useAccountStorage";
+
+import { getSignOutMessage } from "../model/syncMessages";
 
 /**
  * Returns a function that asks before signing out, warning about unsent writes, and then erases

@@ -2,10 +2,11 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { useApi } from "@/api/account";
 import { ApiError } from "@/api/ApiError";
-import { getValueAtPath } from "@/modules/sync/model/review";
 import { fetchReviewSource } from "@/sync/apiTransport";
 import { NOT_PERSISTED } from "@/sync/queryPersistence";
 import type { ReviewSource } from "@/sync/write";
+
+import { getValueAtPath } from "../model/review";
 
 /** The server's current version of a record, or null when it has been deleted. */
 export function useServerRecord(source: ReviewSource): UseQueryResult<unknown, ApiError> {

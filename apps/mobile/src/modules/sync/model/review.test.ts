@@ -1,5 +1,6 @@
-import { buildReviewRows } from "@/modules/sync/model/review";
 import type { WriteField } from "@/sync/write";
+
+import { buildReviewRows } from "./review";
 
 const record = {
   dueAt: "2027-01-11T18:29:59.999Z",

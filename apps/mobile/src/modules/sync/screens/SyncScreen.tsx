@@ -6,11 +6,12 @@ import { EmptyState } from "@/components/EmptyState";
 import { ListScreen } from "@/components/ListScreen";
 import { ScreenBannerProvider } from "@/components/ScreenBanner";
 import { useServices } from "@/device/services";
-import { PendingWriteCard } from "@/modules/sync/components/PendingWriteCard";
-import { ReviewSheet } from "@/modules/sync/components/ReviewSheet";
-import { SyncStatusCard } from "@/modules/sync/components/SyncStatusCard";
 import type { PendingWrite } from "@/sync/pendingWrite";
 import { usePendingWrites, useWriteQueue } from "@/sync/usePendingWrites";
+
+import { PendingWriteCard } from "../components/PendingWriteCard";
+import { ReviewSheet } from "../components/ReviewSheet";
+import { SyncStatusCard } from "../components/SyncStatusCard";
 
 function isFailed(write: PendingWrite): boolean {
   return write.status === "failed";

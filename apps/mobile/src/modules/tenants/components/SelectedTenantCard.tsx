@@ -6,8 +6,8 @@ import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { TextLink } from "@/components/TextLink";
 
+import { useSelectedTenantRefresh } from "../hooks/tenantQueries";
 import { useTenantClient } from "../hooks/useTenantClient";
-import { useSelectedTenantRefresh } from "../hooks/useTenants";
 
 export function SelectedTenantCard(): ReactElement {
   const { tenant } = useTenantClient();

@@ -14,7 +14,7 @@ import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { spacing } from "@/theme/tokens";
 
-import { useTenants } from "../hooks/useTenants";
+import { useTenants } from "../hooks/tenantQueries";
 import { filterTenants } from "../model/filterTenants";
 
 function Introduction(): ReactElement {

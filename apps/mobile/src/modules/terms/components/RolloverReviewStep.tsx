@@ -16,7 +16,7 @@ import { Text } from "@/components/Text";
 import { useBackHandler } from "@/components/useBackHandler";
 import { formatDateWithYear } from "@/time/format";
 
-import { useRollover } from "../hooks/rollover";
+import { useRollover } from "../hooks/rolloverMutations";
 import {
   buildRolloverRequest,
   findMergedSections,

@@ -10,7 +10,7 @@ import { ListScreen } from "@/components/ListScreen";
 import { useBackHandler } from "@/components/useBackHandler";
 import { formatDateWithYear } from "@/time/format";
 
-import { useRolloverPreview } from "../hooks/rollover";
+import { useRolloverPreview } from "../hooks/rolloverMutations";
 import { buildRolloverRequest, type Destinations, type RolloverTerms } from "../model/rolloverPlan";
 import { DestinationBadge } from "./DestinationBadge";
 import { DestinationSheet } from "./DestinationSheet";

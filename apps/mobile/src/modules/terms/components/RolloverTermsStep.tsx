@@ -7,8 +7,8 @@ import { FormScreen } from "@/components/FormScreen";
 import { Column } from "@/components/Stack";
 import { TextLink } from "@/components/TextLink";
 
-import { useRolloverPreview } from "../hooks/rollover";
-import { useTerms } from "../hooks/terms";
+import { useRolloverPreview } from "../hooks/rolloverMutations";
+import { useTerms } from "../hooks/termQueries";
 import {
   buildRolloverRequest,
   findEndingTerm,

@@ -4,7 +4,7 @@ import type { Term } from "@/api/schema";
 import type { FieldProps } from "@/components/form/FieldFrame";
 import { SelectField } from "@/components/form/SelectField";
 
-import { useTerms } from "../hooks/terms";
+import { useTerms } from "../hooks/termQueries";
 import { formatTermDates } from "../model/termLabels";
 
 interface TermPickerFieldProps extends FieldProps {

@@ -11,7 +11,7 @@ import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
 import { RolloverReviewStep } from "../components/RolloverReviewStep";
 import { RolloverStudentsStep } from "../components/RolloverStudentsStep";
 import { RolloverTermsStep } from "../components/RolloverTermsStep";
-import { useTerms } from "../hooks/terms";
+import { useTerms } from "../hooks/termQueries";
 import type { Destinations, RolloverTerms } from "../model/rolloverPlan";
 
 type Progress =

@@ -12,7 +12,7 @@ import type { Tone } from "@/theme/palette";
 
 import { CurrentTermCard } from "../components/CurrentTermCard";
 import { TermSheet } from "../components/TermSheet";
-import { useTerms } from "../hooks/terms";
+import { useTerms } from "../hooks/termQueries";
 import { formatTermDates } from "../model/termLabels";
 
 const STATUS_STYLES: Record<TermStatus, { title: string; tone: Tone; order: number }> = {

@@ -14,7 +14,7 @@ import { useToday } from "@/time/hooks";
 import { useFormWrite } from "../hooks/useFormWrite";
 import { formatSections } from "../model/periods";
 import { buildCancelPeriodWrite } from "../model/periodWrites";
-import { cancellationSchema, type CancellationValues } from "../model/schemas";
+import { cancellationSchema, type CancellationValues } from "../model/timetableForms";
 
 export function CancelPeriodSheet({
   period,

@@ -9,13 +9,13 @@ import { DateField } from "@/components/form/DateField";
 import { FormField, FormTextField } from "@/components/form/FormField";
 import { SelectField } from "@/components/form/SelectField";
 import { Sheet } from "@/components/Sheet";
-import { useCourse } from "@/modules/courses/hooks/courses";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
 import { formatDate } from "@/time/format";
 
 import { useRooms } from "../hooks/slotQueries";
 import { useFormWrite } from "../hooks/useFormWrite";
 import { buildChangePeriodWrite, isAsScheduled } from "../model/periodWrites";
-import { periodChangeSchema, type PeriodChangeValues } from "../model/schemas";
+import { periodChangeSchema, type PeriodChangeValues } from "../model/timetableForms";
 import { RoomField } from "./RoomField";
 import { TimeRangeFields } from "./TimeRangeFields";
 

@@ -5,9 +5,9 @@ import { Chip } from "@/components/Chip";
 import { PickerSheet } from "@/components/form/PickerSheet";
 import type { IconName } from "@/components/Icon";
 import { Row } from "@/components/Stack";
-import { useSection } from "@/modules/sections/hooks/sections";
+import { useSection } from "@/modules/sections/hooks/sectionQueries";
 import { useSectionOptions } from "@/modules/sections/hooks/useSectionOptions";
-import { useUser } from "@/modules/users/hooks/users";
+import { useUser } from "@/modules/users/hooks/userQueries";
 import { useUserOptions } from "@/modules/users/hooks/useUserOptions";
 
 import { useRooms } from "../hooks/slotQueries";

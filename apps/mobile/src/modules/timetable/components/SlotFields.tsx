@@ -14,7 +14,7 @@ import { CoursePickerField } from "@/modules/courses/components/CoursePickerFiel
 
 import { useRooms } from "../hooks/slotQueries";
 import type { SlotForm } from "../hooks/useSlotForm";
-import type { SlotValues } from "../model/schemas";
+import type { SlotValues } from "../model/timetableForms";
 import { RoomField } from "./RoomField";
 import { TimeRangeFields } from "./TimeRangeFields";
 import { WeekdayField } from "./WeekdayField";

@@ -10,7 +10,7 @@ import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SkeletonCards } from "@/components/Skeleton";
 import { Row } from "@/components/Stack";
-import { useHolidays } from "@/modules/holidays/hooks/holidays";
+import { useHolidays } from "@/modules/holidays/hooks/holidayQueries";
 import { CourseColorProvider } from "@/theme/courseColors";
 import { spacing } from "@/theme/tokens";
 import { addDays, getWeekDates, getWeekStart } from "@/time/calendar";

@@ -4,11 +4,11 @@ import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 
 import type { Course } from "@/api/schema";
 import type { QueryState } from "@/components/queryState";
-import { useCourse } from "@/modules/courses/hooks/courses";
+import { useCourse } from "@/modules/courses/hooks/courseQueries";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 
-import { slotSchema, type SlotValues } from "../model/schemas";
 import { chooseMemberIds } from "../model/slots";
+import { slotSchema, type SlotValues } from "../model/timetableForms";
 
 export interface SlotForm {
   form: UseFormReturn<SlotValues>;

@@ -3,8 +3,8 @@ import { defineWrite, UNSAVED_VERSION, type Write } from "@/sync/write";
 import { formatDate, formatDateWithYear } from "@/time/format";
 
 import { getClassId } from "./periods";
-import type { PeriodChangeValues } from "./schemas";
 import { SLOT_RECORD_TYPE, TIMETABLE_QUERY_KEYS } from "./slotWrites";
+import type { PeriodChangeValues } from "./timetableForms";
 
 export const PERIOD_RECORD_TYPE = "period";
 

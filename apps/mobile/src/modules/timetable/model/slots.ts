@@ -3,7 +3,7 @@ import { UNSAVED_VERSION } from "@/sync/write";
 import { addDays, getWeekStart } from "@/time/calendar";
 import { formatTimeRange, formatWeekday } from "@/time/format";
 
-import type { SlotValues } from "./schemas";
+import type { SlotValues } from "./timetableForms";
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 

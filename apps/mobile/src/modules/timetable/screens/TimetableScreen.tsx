@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SkeletonCards } from "@/components/Skeleton";
-import { useSections } from "@/modules/sections/hooks/sections";
+import { useSections } from "@/modules/sections/hooks/sectionQueries";
 
 import { ScopePicker } from "../components/ScopePicker";
 import { Timetable } from "../components/Timetable";

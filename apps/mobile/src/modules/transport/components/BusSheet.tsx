@@ -11,7 +11,7 @@ import { useServices } from "@/device/services";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 import { useWrite } from "@/sync/useWrite";
 
-import { useRoute } from "../hooks/routes";
+import { useRoute } from "../hooks/routeQueries";
 import { busFormSchema, type BusFormValues } from "../model/busForm";
 import { buildCreateBusWrite, buildDeleteBusWrite, buildUpdateBusWrite } from "../model/busWrites";
 import { formatBusName } from "../model/routeLabels";

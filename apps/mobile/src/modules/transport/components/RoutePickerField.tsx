@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { FieldProps } from "@/components/form/FieldFrame";
 import { SelectField } from "@/components/form/SelectField";
 
-import { useRoute } from "../hooks/routes";
+import { useRoute } from "../hooks/routeQueries";
 import { useRouteOptions } from "../hooks/useRouteOptions";
 import { toRouteOption } from "../model/routeLabels";
 

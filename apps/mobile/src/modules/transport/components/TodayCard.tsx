@@ -9,7 +9,7 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useTimeZone } from "@/time/hooks";
 
-import { useTodaysBoarding } from "../hooks/boardings";
+import { useTodaysBoarding } from "../hooks/boardingQueries";
 import { describeRide, formatBoardedAt } from "../model/boardingLabels";
 
 /** Whether the signed-in student has boarded today. */

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
 
-import { useStudentTransport, useTodaysBoarding } from "../hooks/boardings";
+import { useStudentTransport, useTodaysBoarding } from "../hooks/boardingQueries";
 import { formatMonthDayCount } from "../model/boardingLabels";
 import { BoardingRow } from "./BoardingRow";
 

@@ -4,7 +4,7 @@ import type { PickerSource } from "@/components/form/pickerOptions";
 import { useSyncedList } from "@/sync/usePendingWrites";
 
 import { toRouteOption } from "../model/routeLabels";
-import { useRoutes } from "./routes";
+import { useRoutes } from "./routeQueries";
 
 /** The options of a route picker, searched on the server. For admins only. */
 export function useRouteOptions(): PickerSource {

@@ -17,7 +17,7 @@ import { BusActionSheet } from "../components/BusActionSheet";
 import { BusSheet } from "../components/BusSheet";
 import { ManualBoardingSheet } from "../components/ManualBoardingSheet";
 import { RiderRow } from "../components/RiderRow";
-import { useBus, useRiders } from "../hooks/buses";
+import { useBus, useRiders } from "../hooks/busQueries";
 import { groupRiders, matchesSearch, type RiderGroups } from "../model/riders";
 import { formatBusName } from "../model/routeLabels";
 

@@ -14,7 +14,7 @@ import { formatInstant } from "@/time/format";
 import { useNow } from "@/time/hooks";
 
 import { StartDisplayButton } from "../components/StartDisplayButton";
-import { useBus, useDisplays } from "../hooks/buses";
+import { useBus, useDisplays } from "../hooks/busQueries";
 import { buildRevokeDisplayWrite } from "../model/busWrites";
 import { formatBusName } from "../model/routeLabels";
 

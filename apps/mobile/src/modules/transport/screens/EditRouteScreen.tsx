@@ -7,7 +7,7 @@ import { SkeletonCards } from "@/components/Skeleton";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 
 import { RouteForm } from "../components/RouteForm";
-import { useRoute } from "../hooks/routes";
+import { useRoute } from "../hooks/routeQueries";
 
 export function EditRouteScreen(): ReactElement {
   const { routeId } = useLocalSearchParams<{ routeId: string }>();

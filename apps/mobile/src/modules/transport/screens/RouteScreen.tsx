@@ -7,7 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
 import { SectionHeader } from "@/components/SectionHeader";
 import { SyncBadge } from "@/modules/sync/components/SyncBadge";
-import { useSyncedUsers } from "@/modules/users/hooks/users";
+import { useSyncedUsers } from "@/modules/users/hooks/userQueries";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 
 import { AssignRidersSheet } from "../components/AssignRidersSheet";
@@ -15,7 +15,7 @@ import { BusSheet } from "../components/BusSheet";
 import { RouteBuses } from "../components/RouteBuses";
 import { RouteStudentRow } from "../components/RouteStudentRow";
 import { StopList } from "../components/StopList";
-import { useRoute } from "../hooks/routes";
+import { useRoute } from "../hooks/routeQueries";
 import { describeRoute } from "../model/routeLabels";
 
 export function RouteScreen(): ReactElement {

@@ -10,7 +10,7 @@ import { useDebouncedValue } from "@/components/useDebouncedValue";
 import { SyncBadge } from "@/modules/sync/components/SyncBadge";
 import { useSyncedList } from "@/sync/usePendingWrites";
 
-import { useRoutes } from "../hooks/routes";
+import { useRoutes } from "../hooks/routeQueries";
 import { describeRoute, formatEndStops } from "../model/routeLabels";
 
 function openNewRoute(): void {

@@ -13,7 +13,7 @@ import { useTimeZone, useToday } from "@/time/hooks";
 
 import { StudentRoute } from "../components/StudentRoute";
 import { TodayCard } from "../components/TodayCard";
-import { useBoardings, useStudentTransport } from "../hooks/boardings";
+import { useBoardings, useStudentTransport } from "../hooks/boardingQueries";
 import { formatMonthDayCount } from "../model/boardingLabels";
 import { formatBusName } from "../model/routeLabels";
 

@@ -4,7 +4,7 @@ import type { Role } from "@/api/schema";
 import type { FieldProps } from "@/components/form/FieldFrame";
 import { SelectField } from "@/components/form/SelectField";
 
-import { useUser } from "../hooks/users";
+import { useUser } from "../hooks/userQueries";
 import { useUserOptions } from "../hooks/useUserOptions";
 import { toUserOption } from "../model/userLabels";
 

@@ -4,7 +4,7 @@ import type { PickerSource } from "@/components/form/pickerOptions";
 
 import type { UserFilter } from "../model/userFilter";
 import { toUserOption } from "../model/userLabels";
-import { useSyncedUsers } from "./users";
+import { useSyncedUsers } from "./userQueries";
 
 /** The options of a picker of enabled users, searched on the server. For admins only. */
 export function useUserOptions(filter: UserFilter): PickerSource {

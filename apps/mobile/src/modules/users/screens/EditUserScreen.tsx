@@ -8,7 +8,7 @@ import { useSyncedRecord } from "@/sync/usePendingWrites";
 import { useWrite } from "@/sync/useWrite";
 
 import { UserForm, type UserSubmission } from "../components/UserForm";
-import { useUser } from "../hooks/users";
+import { useUser } from "../hooks/userQueries";
 import { getChangedFields, getLabels, toFormValues } from "../model/userForm";
 import { buildUpdateUserWrite } from "../model/userWrites";
 

@@ -7,7 +7,7 @@ import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
 import { useServices } from "@/device/services";
-import { useSection } from "@/modules/sections/hooks/sections";
+import { useSection } from "@/modules/sections/hooks/sectionQueries";
 import { useWrite } from "@/sync/useWrite";
 
 import { SetupCodeCard } from "../components/SetupCodeCard";

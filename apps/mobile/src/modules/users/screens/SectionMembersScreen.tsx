@@ -6,12 +6,12 @@ import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
 import { SectionSheet } from "@/modules/sections/components/SectionSheet";
-import { useSection } from "@/modules/sections/hooks/sections";
+import { useSection } from "@/modules/sections/hooks/sectionQueries";
 import { describeSection } from "@/modules/sections/model/sectionLabels";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 
 import { UserRow } from "../components/UserRow";
-import { useSyncedUsers } from "../hooks/users";
+import { useSyncedUsers } from "../hooks/userQueries";
 
 export function SectionMembersScreen(): ReactElement {
   const { sectionId } = useLocalSearchParams<{ sectionId: string }>();

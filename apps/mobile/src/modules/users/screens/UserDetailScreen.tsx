@@ -12,7 +12,7 @@ import { useSyncedRecord } from "@/sync/usePendingWrites";
 import { AccountActions } from "../components/AccountActions";
 import { FacultyDetails, StudentDetails } from "../components/RoleDetails";
 import { UserSummary } from "../components/UserSummary";
-import { useUser } from "../hooks/users";
+import { useUser } from "../hooks/userQueries";
 
 const SUMMARY_HEIGHT = 160;
 

@@ -12,7 +12,7 @@ import { useDebouncedValue } from "@/components/useDebouncedValue";
 
 import { UserFilterSheet } from "../components/UserFilterSheet";
 import { UserRow } from "../components/UserRow";
-import { useSyncedUsers } from "../hooks/users";
+import { useSyncedUsers } from "../hooks/userQueries";
 import { countFilters, EMPTY_SELECTION, toUserFilter } from "../model/userFilter";
 import { roleSchema } from "../model/userForm";
 

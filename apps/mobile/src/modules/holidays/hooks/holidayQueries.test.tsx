@@ -10,7 +10,7 @@ import { QueryProvider } from "@/api/QueryProvider";
 import { restoreAccount } from "@/api/restoreAccount";
 import type { Holiday } from "@/api/schema";
 
-import { useHolidays } from "./holidays";
+import { useHolidays } from "./holidayQueries";
 
 const closure: Holiday = {
   tenantId: riverside.id,
