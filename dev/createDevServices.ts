@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import { systemClock } from "@/device/adapters/clock";
 import { sqliteDatabase } from "@/device/adapters/database";
+import { deviceDocumentPicker } from "@/device/adapters/documentPicker";
 import { systemFetch } from "@/device/adapters/fetch";
 import { deviceFileSharing } from "@/device/adapters/fileSharing";
 import { createDeviceFileStore } from "@/device/adapters/fileStore";
@@ -18,6 +19,7 @@ import { deviceTextSharing } from "@/device/adapters/textSharing";
 import type { Services } from "@/device/services";
 
 import { BrowserDateTimePicker } from "./fakes/BrowserDateTimePicker";
+import { browserDocumentPicker } from "./fakes/documentPicker";
 import { browserFileSharing } from "./fakes/fileSharing";
 import { createBrowserFileStore } from "./fakes/fileStore";
 import { createFakeNotifications } from "./fakes/notifications";
@@ -55,6 +57,7 @@ export function createDevServices(): Services {
     documentFiles: createFileStore("document"),
     fetch: systemFetch,
     fileSharing: isBrowser ? browserFileSharing : deviceFileSharing,
+    documentPicker: isBrowser ? browserDocumentPicker : deviceDocumentPicker,
     haptics: deviceHaptics,
     keyValueStore: localStorage,
     network: netInfoNetwork,

@@ -18,7 +18,10 @@ export async function submitCredentials(
 }
 
 /** Opens a fresh install of the app, signs in as `person`, and waits for the tabs. */
-export async function signIn(page: Page, person: Person): Promise<void> {
+export async function signIn(
+  page: Page,
+  person: Pick<Person, "tenant" | "email" | "password">,
+): Promise<void> {
   await page.goto("/");
   await chooseInstitution(page, person.tenant);
   await submitCredentials(page, person);

@@ -60,6 +60,7 @@ export function createTestServices(server: FakeServer) {
     documentFiles: createInMemoryFileStore(),
     fetch: server.fetch,
     fileSharing: { shareSpreadsheet: jest.fn(), deleteSharedFiles: jest.fn() },
+    documentPicker: { pickDocument: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     keyValueStore: createInMemoryKeyValueStore(),
     network: createFakeNetwork(),

@@ -3,6 +3,7 @@ import { createContext, useContext, type ComponentType } from "react";
 import type { Clock } from "./clock";
 import type { DatabaseService } from "./database";
 import type { DateTimePickerProps } from "./dateTimePicker";
+import type { DocumentPicker } from "./documentPicker";
 import type { Fetch } from "./fetch";
 import type { FileSharing } from "./fileSharing";
 import type { FileStore } from "./fileStore";
@@ -31,6 +32,7 @@ export interface Services {
   documentFiles: FileStore;
   fetch: Fetch;
   fileSharing: FileSharing;
+  documentPicker: DocumentPicker;
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   network: NetworkService;

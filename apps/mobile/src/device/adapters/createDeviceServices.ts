@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import type { Services } from "../services";
 import { systemClock } from "./clock";
 import { sqliteDatabase } from "./database";
+import { deviceDocumentPicker } from "./documentPicker";
 import { systemFetch } from "./fetch";
 import { deviceFileSharing } from "./fileSharing";
 import { createDeviceFileStore } from "./fileStore";
@@ -29,6 +30,7 @@ export function createDeviceServices(directoryUrl: string): Services {
     documentFiles: createDeviceFileStore("document"),
     fetch: systemFetch,
     fileSharing: deviceFileSharing,
+    documentPicker: deviceDocumentPicker,
     haptics: deviceHaptics,
     keyValueStore: createDeviceKeyValueStore(),
     network: netInfoNetwork,

@@ -110,7 +110,7 @@ pub struct NewUser {
 }
 
 /// A change of role clears the fields that the new role cannot have.
-#[derive(Deserialize, ToSchema)]
+#[derive(Default, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct UserChanges {
     pub base_updated_at: Option<DateTime<Utc>>,

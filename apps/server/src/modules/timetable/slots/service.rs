@@ -42,6 +42,18 @@ pub async fn update_slot(
     id: Uuid,
     changes: &SlotChanges,
 ) -> ApiResult<Slot> {
+    let slot = update_valid_slot(connection, user, id, changes).await?;
+    check_overlap(connection, user.tenant_id, &[id], user.today, None).await?;
+    Ok(slot)
+}
+
+/// Applies every rule except overlap, so that a bulk writer can check all of its slots at once.
+pub async fn update_valid_slot(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    id: Uuid,
+    changes: &SlotChanges,
+) -> ApiResult<Slot> {
     let before = lock_slot(connection, user, id, changes.base_updated_at).await?;
     let values = SlotValues::from_changes(&before, changes);
     validate_slot(connection, user.tenant_id, &values).await?;
@@ -55,7 +67,6 @@ pub async fn update_slot(
         values.section_ids.iter().any(|id| before.sections.iter().all(|section| section.id != *id));
     let created_on = (is_rescheduled || has_new_section).then_some(user.today);
     repository::update_slot(connection, &values, created_on).await?;
-    check_overlap(connection, user.tenant_id, &[id], user.today, None).await?;
 
     let after = repository::get_slot(&mut *connection, user.tenant_id, id).await?;
     notify_slot_change(connection, user, &before, Some(&after)).await?;

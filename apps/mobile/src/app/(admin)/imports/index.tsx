@@ -1,0 +1,1 @@
+export { ImportsScreen as default } from "@/modules/imports/screens/ImportsScreen";

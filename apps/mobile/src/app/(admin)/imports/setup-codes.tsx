@@ -1,0 +1,1 @@
+export { SetupCodesScreen as default } from "@/modules/imports/screens/SetupCodesScreen";
