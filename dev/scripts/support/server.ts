@@ -25,6 +25,18 @@ export interface RunningServer {
   /** Resolves when the process exits, for any reason. */
   exited: Promise<unknown>;
   stop: () => Promise<void>;
+  /** Ends the process with SIGKILL, which allows it no clean-up. */
+  kill: () => Promise<void>;
+}
+
+export interface ServerOptions {
+  host?: string;
+  /** 0, the default, selects a free port. */
+  port?: number;
+  /** Variables that override the defaults. */
+  env?: Record<string, string>;
+  /** The file that receives the log, in place of standard error. */
+  logPath?: string;
 }
 
 /** Builds the debug binary and returns its path. */
@@ -84,23 +96,24 @@ async function isHealthy(url: string): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Starts `semestra-server serve` and waits until it is healthy. Port 0 selects a free port. */
+/** Starts `semestra-server serve` and waits until it is healthy. */
 export async function startServer(
   config: ServerConfig,
-  { host = "127.0.0.1", port = 0 } = {},
+  { host = "127.0.0.1", port = 0, env, logPath }: ServerOptions = {},
 ): Promise<RunningServer> {
   const bindAddress = `${host}:${await getFreePort(host, port)}`;
   const subprocess = execa(config.binaryPath, ["serve"], {
-    env: { ...(await prepareEnvironment(config)), BIND_ADDRESS: bindAddress },
-    stdio: ["ignore", "inherit", "inherit"],
+    env: { ...(await prepareEnvironment(config)), BIND_ADDRESS: bindAddress, ...env },
+    stdio: ["ignore", "inherit", logPath ? { file: logPath } : "inherit"],
     reject: false,
   });
   let hasExited = false;
   const exited = subprocess.then(() => (hasExited = true));
-  const stop = async (): Promise<void> => {
-    subprocess.kill();
+  const sendSignal = async (signal: NodeJS.Signals): Promise<void> => {
+    subprocess.kill(signal);
     await exited;
   };
+  const stop = (): Promise<void> => sendSignal("SIGTERM");
 
   const url = `http://${bindAddress}`;
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
@@ -111,5 +124,5 @@ export async function startServer(
     }
     await setTimeout(HEALTH_POLL_INTERVAL_MS);
   }
-  return { url, exited, stop };
+  return { url, exited, stop, kill: () => sendSignal("SIGKILL") };
 }

@@ -1,5 +1,6 @@
 //! Tests of the real router against a real PostgreSQL database, one module per feature.
 
+mod access;
 mod assignments;
 mod attachments;
 mod attendance;

@@ -5,11 +5,11 @@ use std::time::Duration;
 
 use anyhow::{Context, anyhow, bail};
 use bytes::Bytes;
-use object_store::aws::AmazonS3Builder;
+use object_store::aws::{AmazonS3Builder, AmazonS3ConfigKey};
 use object_store::local::LocalFileSystem;
 use object_store::path::Path;
 use object_store::prefix::PrefixStore;
-use object_store::{ObjectStore, ObjectStoreExt, RetryConfig};
+use object_store::{ClientConfigKey, ObjectStore, ObjectStoreExt, RetryConfig};
 use tokio::sync::{Semaphore, SemaphorePermit};
 use url::Url;
 use uuid::Uuid;
@@ -21,8 +21,9 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 
 const MAX_CONCURRENT_CONVERSIONS: usize = 2;
 const MAX_BUFFERED_UPLOAD_BYTES: usize = 256 * 1024 * 1024;
-/// Shorter than the app's request timeout, so that an outage reaches the user as its own error.
+/// Together shorter than the app's request timeout, so that an outage reaches the user as its own error.
 const RETRY_TIMEOUT: Duration = Duration::from_secs(5);
+const ATTEMPT_TIMEOUT: &str = "8s";
 
 pub struct PhotoStore {
     objects: Box<dyn ObjectStore>,
@@ -89,7 +90,11 @@ fn open_object_store(url: &Url) -> anyhow::Result<Box<dyn ObjectStore>> {
         "s3" => {
             let retry =
                 RetryConfig { retry_timeout: RETRY_TIMEOUT, max_retries: 3, ..RetryConfig::default() };
-            let bucket = AmazonS3Builder::from_env().with_url(url.as_str()).with_retry(retry).build()?;
+            let bucket = AmazonS3Builder::from_env()
+                .with_url(url.as_str())
+                .with_retry(retry)
+                .with_config(AmazonS3ConfigKey::Client(ClientConfigKey::Timeout), ATTEMPT_TIMEOUT)
+                .build()?;
             Ok(Box::new(PrefixStore::new(bucket, Path::from_url_path(url.path())?)))
         }
         scheme => bail!("the scheme is {scheme}; file and s3 are supported"),

@@ -124,6 +124,16 @@ pub async fn replace_attachments(
 
 /// Leaves `updated_at` alone, so that reordering does not conflict with a queued edit.
 pub async fn reorder_content(connection: &mut PgConnection, order: &ContentOrder) -> ApiResult<()> {
+    let misplaced_id = sqlx::query_scalar!(
+        "SELECT id FROM content_items WHERE id = ANY($2) AND course_id <> $1 LIMIT 1",
+        order.course_id,
+        &*order.content_ids,
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
+    if let Some(id) = misplaced_id {
+        return Err(ApiError::not_found("contentIds", id));
+    }
     sqlx::query!(
         "UPDATE content_items c SET position = ordered.position
          FROM (

@@ -3,6 +3,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::values::Instant;
+
 /// What a notice opens, and so what its `targetId` holds.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Deserialize, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -58,7 +60,8 @@ pub struct UnreadNoticeCount {
 #[serde(rename_all = "camelCase")]
 pub struct NoticeReadRange {
     /// The `createdAt` of the newest notice that the user has seen. Later notices stay unread.
-    pub created_until: Option<DateTime<Utc>>,
+    #[schema(value_type = Option<DateTime<Utc>>)]
+    pub created_until: Option<Instant>,
 }
 
 /// The first and only message that a client sends on the WebSocket.

@@ -79,7 +79,8 @@ async fn mark_notices_read(
     Json(range): Json<NoticeReadRange>,
 ) -> ApiResult<Response> {
     let mut transaction = write.begin_transaction(&user).await?;
-    repository::mark_notices_read(&mut transaction, &user, range.created_until.unwrap_or(user.now)).await?;
+    let created_until = range.created_until.map_or(user.now, |instant| instant.0);
+    repository::mark_notices_read(&mut transaction, &user, created_until).await?;
     transaction.commit_no_content().await
 }
 

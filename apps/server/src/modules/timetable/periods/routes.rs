@@ -12,6 +12,7 @@ use crate::http::extract::{Json, Path, Query};
 use crate::http::page::Page;
 use crate::http::write::WriteRequest;
 use crate::modules::auth::current_user::{CurrentUser, Staff};
+use crate::modules::courses::access::require_course_staff;
 use crate::modules::timetable::scope::{Scope, ScopeFilter, resolve_scope};
 use crate::state::AppState;
 use crate::values::LocalDate;
@@ -58,7 +59,9 @@ async fn get_period(
     Path((id, date)): Path<(Uuid, LocalDate)>,
 ) -> ApiResult<Json<Period>> {
     let mut connection = state.pool.acquire().await?;
-    repository::get_period(&mut connection, user.tenant_id, id, date.0).await.map(Json)
+    let period = repository::get_period(&mut connection, user.tenant_id, id, date.0).await?;
+    require_course_staff(&mut *connection, &user, period.course_id).await?;
+    Ok(Json(period))
 }
 
 /// Cancel, move or otherwise change one class, or undo its change. For admins and the course's faculty.

@@ -13,6 +13,7 @@ use crate::http::page::{Page, PageQuery};
 use crate::http::version::VersionQuery;
 use crate::http::write::WriteRequest;
 use crate::modules::auth::current_user::{Admin, CurrentUser, Staff};
+use crate::modules::courses::access::require_course_staff;
 use crate::modules::timetable::scope::{Scope, ScopeFilter, resolve_scope};
 use crate::modules::users::models::Role;
 use crate::state::AppState;
@@ -51,7 +52,9 @@ async fn list_slots(
     responses((status = OK, body = Slot)),
 )]
 async fn get_slot(State(state): State<AppState>, user: Staff, Path(id): Path<Uuid>) -> ApiResult<Json<Slot>> {
-    repository::get_slot(&state.pool, user.tenant_id, id).await.map(Json)
+    let slot = repository::get_slot(&state.pool, user.tenant_id, id).await?;
+    require_course_staff(&state.pool, &user, slot.course_id).await?;
+    Ok(Json(slot))
 }
 
 /// Create a slot.
