@@ -4,7 +4,7 @@ import { useCallback } from "react";
 import { useAccount } from "@/api/account";
 import { useForegroundPrefetch } from "@/sync/useForegroundPrefetch";
 
-import { prefetchAssignments } from "../hooks/assignments";
+import { prefetchAssignments } from "../hooks/assignmentQueries";
 
 /** Keeps the assignments of the user's current courses available offline. */
 export function AssignmentPrefetcher(): null {

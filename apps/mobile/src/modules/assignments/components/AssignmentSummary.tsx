@@ -7,7 +7,7 @@ import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useNow } from "@/time/hooks";
 
-import { formatDue, formatMaxMarks } from "../model/labels";
+import { formatDue, formatMaxMarks } from "../model/assignmentLabels";
 
 interface AssignmentSummaryProps {
   assignment: Assignment;

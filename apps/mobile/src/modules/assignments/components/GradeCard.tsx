@@ -5,7 +5,7 @@ import { ProgressBar } from "@/components/ProgressBar";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 
-import { formatScore } from "../model/labels";
+import { formatScore } from "../model/assignmentLabels";
 
 interface GradeCardProps {
   marks: number;

@@ -18,7 +18,7 @@ import { formatInstant } from "@/time/format";
 import { useNow } from "@/time/hooks";
 
 import { useGradeForm } from "../hooks/useGradeForm";
-import { formatScore } from "../model/labels";
+import { formatScore } from "../model/assignmentLabels";
 import type { SubmittedEntry } from "../model/roster";
 import { toWork } from "../model/work";
 import { LateBadge } from "./LateBadge";

@@ -15,7 +15,7 @@ import { useRefreshControl } from "@/components/useRefreshControl";
 import { makeStyles } from "@/theme/makeStyles";
 import { radii, sizes, spacing } from "@/theme/tokens";
 
-import { formatScore } from "../model/labels";
+import { formatScore } from "../model/assignmentLabels";
 import { MarksGridCell } from "./MarksGridCell";
 
 const NAME_COLUMN_WIDTH = 120;

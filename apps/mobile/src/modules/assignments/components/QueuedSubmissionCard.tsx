@@ -12,7 +12,7 @@ import type { PendingWrite } from "@/sync/pendingWrite";
 import { useIsOnline } from "@/sync/useIsOnline";
 import { useWriteQueue } from "@/sync/usePendingWrites";
 
-import { getQueuedWork, LATE_CONFIRMATION_CODE } from "../model/submissionWrite";
+import { getQueuedWork, LATE_CONFIRMATION_CODE } from "../model/submissionWrites";
 import { WorkContent } from "./WorkContent";
 
 const RECEIPT_NOTE = "The time your college receives it counts.";

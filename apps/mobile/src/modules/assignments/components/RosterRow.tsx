@@ -9,7 +9,7 @@ import { Row } from "@/components/Stack";
 import { formatInstant } from "@/time/format";
 import { useNow } from "@/time/hooks";
 
-import { formatScore } from "../model/labels";
+import { formatScore } from "../model/assignmentLabels";
 import { LateBadge } from "./LateBadge";
 
 interface RosterRowProps {

@@ -9,7 +9,7 @@ import { SyncBadge } from "@/modules/sync/components/SyncBadge";
 import type { Synced } from "@/sync/applyPreviews";
 import { useNow } from "@/time/hooks";
 
-import { formatDue, formatMaxMarks } from "../model/labels";
+import { formatDue, formatMaxMarks } from "../model/assignmentLabels";
 import { countUngraded } from "../model/status";
 import { AssignmentCard } from "./AssignmentCard";
 

@@ -12,7 +12,7 @@ import { SyncBadge } from "@/modules/sync/components/SyncBadge";
 import type { Synced } from "@/sync/applyPreviews";
 import { UNSAVED_VERSION } from "@/sync/write";
 
-import { useRoster } from "../hooks/submissions";
+import { useRoster } from "../hooks/submissionQueries";
 import { filterRoster, getSectionTitle, type RosterFilter } from "../model/roster";
 import { AssignmentSummary } from "./AssignmentSummary";
 import { RosterRow } from "./RosterRow";

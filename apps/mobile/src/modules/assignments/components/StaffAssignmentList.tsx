@@ -7,7 +7,7 @@ import { ListScreen } from "@/components/ListScreen";
 import type { ScreenHeaderProps } from "@/components/ScreenHeader";
 import { useNow } from "@/time/hooks";
 
-import { useAssignments } from "../hooks/assignments";
+import { useAssignments } from "../hooks/assignmentQueries";
 import { getStaffGroup, sortForStaff } from "../model/status";
 import { StaffAssignmentCard } from "./StaffAssignmentCard";
 

@@ -7,7 +7,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
 
-import { useMarksTable } from "../hooks/marks";
+import { useMarksTable } from "../hooks/marksQueries";
 import { searchRows } from "../model/marksTable";
 import { MarksGrid } from "./MarksGrid";
 

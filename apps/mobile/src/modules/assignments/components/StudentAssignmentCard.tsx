@@ -5,7 +5,12 @@ import { Badge } from "@/components/Badge";
 import { Text } from "@/components/Text";
 import { useNow } from "@/time/hooks";
 
-import { formatDue, formatInlineInstant, formatMaxMarks, formatScore } from "../model/labels";
+import {
+  formatDue,
+  formatInlineInstant,
+  formatMaxMarks,
+  formatScore,
+} from "../model/assignmentLabels";
 import { getStudentStatus } from "../model/status";
 import { AssignmentCard } from "./AssignmentCard";
 import { LateBadge } from "./LateBadge";

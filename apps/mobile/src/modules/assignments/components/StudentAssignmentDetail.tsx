@@ -9,11 +9,11 @@ import { Text } from "@/components/Text";
 import { useDraft } from "@/sync/useDraft";
 import { usePendingWrites } from "@/sync/usePendingWrites";
 
-import { useConfirmedSubmissions } from "../hooks/submissions";
+import { useConfirmedSubmissions } from "../hooks/submissionQueries";
 import { useDiscardDraft } from "../hooks/useDiscardDraft";
 import { useSubmitWork } from "../hooks/useSubmitWork";
 import { getSubmissionDraftKey, SUBMISSION_RECORD_TYPE } from "../model/submissionKeys";
-import { getQueuedWork } from "../model/submissionWrite";
+import { getQueuedWork } from "../model/submissionWrites";
 import { toWork, type Work } from "../model/work";
 import { AssignmentSummary } from "./AssignmentSummary";
 import { GradeCard } from "./GradeCard";

@@ -8,8 +8,8 @@ import type { ScreenHeaderProps } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useNow } from "@/time/hooks";
 
-import { useAssignments } from "../hooks/assignments";
-import { useConfirmedSubmissions } from "../hooks/submissions";
+import { useAssignments } from "../hooks/assignmentQueries";
+import { useConfirmedSubmissions } from "../hooks/submissionQueries";
 import { groupByStudentStatus, STUDENT_STATUSES, type StudentStatus } from "../model/status";
 import { StudentAssignmentCard } from "./StudentAssignmentCard";
 

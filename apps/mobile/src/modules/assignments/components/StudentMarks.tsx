@@ -13,8 +13,8 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useNow } from "@/time/hooks";
 
-import { useMarksTable } from "../hooks/marks";
-import { formatDue, formatScore } from "../model/labels";
+import { useMarksTable } from "../hooks/marksQueries";
+import { formatDue, formatScore } from "../model/assignmentLabels";
 import { isPastDue } from "../model/status";
 import { LateBadge } from "./LateBadge";
 

@@ -8,7 +8,7 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useNow } from "@/time/hooks";
 
-import { formatInlineInstant } from "../model/labels";
+import { formatInlineInstant } from "../model/assignmentLabels";
 import { toWork } from "../model/work";
 import { LateBadge } from "./LateBadge";
 import { WorkContent } from "./WorkContent";

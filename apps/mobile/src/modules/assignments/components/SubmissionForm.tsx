@@ -6,6 +6,7 @@ import type { Assignment } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { Callout } from "@/components/Callout";
 import { FormField, FormTextField } from "@/components/form/FormField";
+import { useOnEdit } from "@/components/form/useOnEdit";
 import { Screen } from "@/components/Screen";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -16,9 +17,8 @@ import { useIsOnline } from "@/sync/useIsOnline";
 import { useNow } from "@/time/hooks";
 
 import { useDiscardDraft } from "../hooks/useDiscardDraft";
-import { useOnEdit } from "../hooks/useOnEdit";
 import type { WorkSubmitter } from "../hooks/useSubmitWork";
-import { formatInlineInstant } from "../model/labels";
+import { formatInlineInstant } from "../model/assignmentLabels";
 import { isPastDue } from "../model/status";
 import { getSubmissionDraftKey } from "../model/submissionKeys";
 import { EMPTY_WORK, isEmptyWork, type Work, workSchema } from "../model/work";

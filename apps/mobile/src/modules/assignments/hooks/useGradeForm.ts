@@ -4,13 +4,13 @@ import { type Control, useForm } from "react-hook-form";
 
 import { getErrorMessage, hasErrorCode } from "@/api/ApiError";
 import type { Submission } from "@/api/schema";
+import { useOnEdit } from "@/components/form/useOnEdit";
 import { useServices } from "@/device/services";
 import { useDraft } from "@/sync/useDraft";
 import { useIsOnline } from "@/sync/useIsOnline";
 
 import { createGradeSchema, type GradeValues, parseMarks } from "../model/gradeForm";
-import { useGradeMutation } from "./submissions";
-import { useOnEdit } from "./useOnEdit";
+import { useGradeMutation } from "./submissionQueries";
 
 interface GradeDraft extends GradeValues {
   /** The version of the submission for which these values were first entered. */

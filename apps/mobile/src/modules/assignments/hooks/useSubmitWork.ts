@@ -10,7 +10,7 @@ import { useWrite } from "@/sync/useWrite";
 
 import { ASSIGNMENT_QUERY_KEYS } from "../model/assignmentWrites";
 import { getSubmissionDraftKey } from "../model/submissionKeys";
-import { buildSubmissionWrite, LATE_CONFIRMATION_CODE } from "../model/submissionWrite";
+import { buildSubmissionWrite, LATE_CONFIRMATION_CODE } from "../model/submissionWrites";
 import { isLateReplacement, type Work } from "../model/work";
 
 export interface WorkSubmitter {

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { useCurrentUser } from "@/api/account";
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 
-import { QueryFallbackScreen } from "../components/QueryFallbackScreen";
 import { StaffAssignmentDetail } from "../components/StaffAssignmentDetail";
 import { StudentAssignmentDetail } from "../components/StudentAssignmentDetail";
-import { useAssignment } from "../hooks/assignments";
+import { useAssignment } from "../hooks/assignmentQueries";
 
 export function AssignmentScreen(): ReactElement {
   const { assignmentId } = useLocalSearchParams<{ assignmentId: string }>();

@@ -9,14 +9,14 @@ import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/confirm";
 import { formatCount } from "@/components/formatCount";
 import { FormScreen } from "@/components/FormScreen";
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 import { Text } from "@/components/Text";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
 import { useWrite } from "@/sync/useWrite";
 import { useTimeZone } from "@/time/hooks";
 
 import { AssignmentFields } from "../components/AssignmentFields";
-import { QueryFallbackScreen } from "../components/QueryFallbackScreen";
-import { useAssignment } from "../hooks/assignments";
+import { useAssignment } from "../hooks/assignmentQueries";
 import {
   assignmentFormSchema,
   type AssignmentValues,

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
+
 import { GradingFlow } from "../components/GradingFlow";
-import { QueryFallbackScreen } from "../components/QueryFallbackScreen";
-import { useAssignment } from "../hooks/assignments";
-import { useRoster } from "../hooks/submissions";
+import { useAssignment } from "../hooks/assignmentQueries";
+import { useRoster } from "../hooks/submissionQueries";
 import { listSubmittedEntries } from "../model/roster";
 
 const TITLE = "Grading";

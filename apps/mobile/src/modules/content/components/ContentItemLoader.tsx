@@ -1,14 +1,11 @@
 import type { ReactElement } from "react";
 
-import { isAccessLost } from "@/api/ApiError";
 import type { ContentItem } from "@/api/schema";
-import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 import { SkeletonCards } from "@/components/Skeleton";
 import type { Synced } from "@/sync/applyPreviews";
 
 import { useContentItem } from "../hooks/contentQueries";
-import { UnavailableScreen } from "./UnavailableScreen";
 
 interface ContentItemLoaderProps {
   contentId: string;
@@ -24,12 +21,5 @@ export function ContentItemLoader({
 }: ContentItemLoaderProps): ReactElement {
   const { query, item } = useContentItem(contentId);
   if (item) return children(item, query.refetch);
-  if (isAccessLost(query.error)) return <UnavailableScreen title={title} />;
-  return (
-    <Screen title={title}>
-      <QueryView query={query} skeleton={<SkeletonCards count={2} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  );
+  return <QueryFallbackScreen title={title} query={query} skeleton={<SkeletonCards count={2} />} />;
 }

@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "expo-router";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { useCurrentUser } from "@/api/account";
 import type { ContentItem } from "@/api/schema";
 import { confirmDiscard } from "@/components/confirm";
+import { useOnEdit } from "@/components/form/useOnEdit";
 import { navigateBack } from "@/components/ScreenHeader";
 import { useServices } from "@/device/services";
 import { useDiscardPhotos } from "@/modules/attachments/hooks/useDiscardPhotos";
@@ -48,16 +49,10 @@ export function useContentForm(courseId: string, item?: ContentItem): ContentFor
     defaultValues: draft?.values ?? getContentValues(item),
   });
 
-  useEffect(() => {
-    return form.subscribe({
-      formState: { values: true },
-      callback: ({ type, values }) => {
-        if (type !== "change") return;
-        if (hasChanges(values, baseItem)) saveDraft({ values, baseItem });
-        else clearDraft();
-      },
-    });
-  }, [form, baseItem, saveDraft, clearDraft]);
+  useOnEdit(form.subscribe, (values) => {
+    if (hasChanges(values, baseItem)) saveDraft({ values, baseItem });
+    else clearDraft();
+  });
 
   function writeValues(values: ContentValues): Promise<WriteOutcome> {
     if (baseItem) {

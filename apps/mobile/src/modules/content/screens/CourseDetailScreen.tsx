@@ -9,6 +9,7 @@ import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
 import { SectionHeader } from "@/components/SectionHeader";
 import { SkeletonCards } from "@/components/Skeleton";
+import { UnavailableScreen } from "@/components/UnavailableScreen";
 import { usePrefetchPhotos } from "@/modules/attachments/hooks/photoQueries";
 import { useCourse } from "@/modules/courses/hooks/courseQueries";
 import { SyncBadge } from "@/modules/sync/components/SyncBadge";
@@ -16,7 +17,6 @@ import { useDraft } from "@/sync/useDraft";
 
 import { ContentCard } from "../components/ContentCard";
 import { CourseHeader } from "../components/CourseHeader";
-import { UnavailableScreen } from "../components/UnavailableScreen";
 import { useCourseContent } from "../hooks/contentQueries";
 import { type ContentDraft, getDraftKey } from "../model/contentForm";
 import { listOfflinePhotoIds } from "../model/offlinePhotos";

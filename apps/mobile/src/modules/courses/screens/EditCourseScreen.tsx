@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 import { SkeletonCards } from "@/components/Skeleton";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 
@@ -17,10 +16,10 @@ export function EditCourseScreen(): ReactElement {
 
   if (course) return <CourseForm course={course} initialValues={toCourseValues(course)} />;
   return (
-    <Screen title="Edit course">
-      <QueryView query={query} skeleton={<SkeletonCards count={5} height={64} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryFallbackScreen
+      title="Edit course"
+      query={query}
+      skeleton={<SkeletonCards count={5} height={64} />}
+    />
   );
 }

@@ -2,8 +2,7 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import type { RolloverSummary } from "@/api/schema";
-import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 import { SkeletonCards } from "@/components/Skeleton";
 import { showToast } from "@/components/toast";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
@@ -26,11 +25,11 @@ export function RolloverScreen(): ReactElement {
 
   if (query.data === undefined) {
     return (
-      <Screen title="Rollover">
-        <QueryView query={query} skeleton={<SkeletonCards count={3} height={64} />}>
-          {() => null}
-        </QueryView>
-      </Screen>
+      <QueryFallbackScreen
+        title="Rollover"
+        query={query}
+        skeleton={<SkeletonCards count={3} height={64} />}
+      />
     );
   }
 

@@ -6,8 +6,7 @@ import { Button } from "@/components/Button";
 import { Callout } from "@/components/Callout";
 import { confirmAction } from "@/components/confirm";
 import { FormScreen } from "@/components/FormScreen";
-import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 import { SkeletonCards } from "@/components/Skeleton";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
@@ -31,16 +30,12 @@ export function EditSlotScreen(): ReactElement {
   if (!slot && currentSlot && query.fetchStatus !== "fetching") setSlot(currentSlot);
 
   if (slot) return <EditSlotForm slot={slot} />;
-  const { error, fetchStatus, refetch } = query;
   return (
-    <Screen title={TITLE}>
-      <QueryView
-        query={{ data: undefined, error, fetchStatus, refetch }}
-        skeleton={<SkeletonCards count={5} height={72} />}
-      >
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryFallbackScreen
+      title={TITLE}
+      query={query}
+      skeleton={<SkeletonCards count={5} height={72} />}
+    />
   );
 }
 

@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 import { SkeletonCards } from "@/components/Skeleton";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 
@@ -16,10 +15,10 @@ export function EditRouteScreen(): ReactElement {
 
   if (route) return <RouteForm route={route} />;
   return (
-    <Screen title="Edit route">
-      <QueryView query={query} skeleton={<SkeletonCards count={5} height={48} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryFallbackScreen
+      title="Edit route"
+      query={query}
+      skeleton={<SkeletonCards count={5} height={48} />}
+    />
   );
 }

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import type { UserDetail } from "@/api/schema";
-import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
+import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
+import { SkeletonRows } from "@/components/Skeleton";
 import { useSyncedRecord } from "@/sync/usePendingWrites";
 import { useWrite } from "@/sync/useWrite";
 
@@ -17,11 +17,7 @@ export function EditUserScreen(): ReactElement {
   const query = useUser(userId);
   const user = useSyncedRecord("user", userId, query.data);
   if (user) return <EditUserForm initialUser={user} />;
-  return (
-    <Screen title="Edit user" onRefresh={query.refetch}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <QueryFallbackScreen title="Edit user" query={query} skeleton={<SkeletonRows />} />;
 }
 
 function EditUserForm({ initialUser }: { initialUser: UserDetail }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
-import { navigateBack } from "@/components/ScreenHeader";
+import { EmptyState } from "./EmptyState";
+import { Screen } from "./Screen";
+import { navigateBack } from "./ScreenHeader";
 
 export function UnavailableScreen({ title }: { title: string }): ReactElement {
   return (
