@@ -1,19 +1,16 @@
-import { useAccount } from "@/api/account";
 import { confirmAction } from "@/components/confirm";
-import { useServices } from "@/device/services";
-import { getPhotoCacheDirectory } from "@/modules/attachments/model/photos";
 import { useAccountStorage } from "@/sync/useAccountStorage";
 
 import { getSignOutMessage } from "../model/syncMessages";
+import { useEraseCachedData } from "./useEraseCachedData";
 
 /**
  * Returns a function that asks before signing out, warning about unsent writes, and then erases
  * the cache. It resolves with whether to sign out. Unsent writes and drafts are kept.
  */
 export function usePrepareSignOut(): () => Promise<boolean> {
-  const { cache, queue } = useAccountStorage();
-  const { cacheFiles, fileSharing } = useServices();
-  const account = useAccount();
+  const { queue } = useAccountStorage();
+  const eraseCachedData = useEraseCachedData();
   return async () => {
     const unsentCount = queue.writes.length;
     const isConfirmed = await confirmAction({
@@ -23,9 +20,7 @@ export function usePrepareSignOut(): () => Promise<boolean> {
       destructive: true,
     });
     if (!isConfirmed) return false;
-    await cache.erase();
-    await cacheFiles.deleteDirectory(getPhotoCacheDirectory(account.key));
-    await fileSharing.deleteSharedFiles();
+    await eraseCachedData();
     return true;
   };
 }

@@ -9,6 +9,7 @@ import { useSessionStore } from "@/api/stores";
 import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/confirm";
 import { showToast } from "@/components/toast";
+import { useEraseCachedData } from "@/modules/sync/hooks/useEraseCachedData";
 import { formatChangeCount } from "@/modules/sync/model/syncMessages";
 import { useAccountStorage } from "@/sync/useAccountStorage";
 
@@ -23,7 +24,8 @@ interface StartDisplayButtonProps {
 /** Exchanges the admin's session for a token that reads only this bus's code. */
 export function StartDisplayButton({ busId, busNumber }: StartDisplayButtonProps): ReactElement {
   const { api, tenant } = useAccount();
-  const { cache, queue } = useAccountStorage();
+  const { queue } = useAccountStorage();
+  const eraseCachedData = useEraseCachedData();
   const signOut = useSessionStore((state) => state.signOut);
   const enterDisplayMode = useEnterDisplayMode();
 
@@ -32,7 +34,7 @@ export function StartDisplayButton({ busId, busNumber }: StartDisplayButtonProps
       const { displayToken } = await getData(
         api.POST("/buses/{id}/displays", { params: { path: { id: busId } } }),
       );
-      await cache.erase();
+      await eraseCachedData();
       await enterDisplayMode({ apiBaseUrl: tenant.apiBaseUrl, busId, busNumber }, displayToken);
       await signOut();
     },

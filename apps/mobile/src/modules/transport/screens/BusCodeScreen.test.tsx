@@ -61,6 +61,12 @@ test("starting a display signs the admin out", async () => {
   expect(readProfile(services.keyValueStore)).toBeNull();
 });
 
+test("starting a display deletes the admin's exported spreadsheets", async () => {
+  const { services } = await startDisplay();
+
+  expect(services.fileSharing.deleteSharedFiles).toHaveBeenCalled();
+});
+
 test("a restarted display fetches with its own token", async () => {
   const { server, services, unmount } = await startDisplay();
   unmount();
