@@ -31,6 +31,9 @@ export type ListPath = {
 export type ListItem<Path extends ListPath> =
   GetResponse<Path> extends Page<infer Item> ? Item : never;
 
+/** The empty prefix, which matches every query key. */
+export const ALL_QUERY_KEYS: QueryKey[] = [[]];
+
 type Cursor = string | undefined;
 type QueryOptions<Path extends GetPath, Data = GetResponse<Path>> = UseQueryOptions<
   GetResponse<Path>,

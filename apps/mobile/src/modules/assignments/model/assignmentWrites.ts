@@ -13,6 +13,8 @@ export const ASSIGNMENT_QUERY_KEYS = [
   ["/assignments/{id}"],
   ["/courses/{id}/marks"],
   ["/home"],
+  ["/reports/marks"],
+  ["/reports/changes"],
 ];
 const INVALIDATED_KEYS = [...ASSIGNMENT_QUERY_KEYS, ["/assignments/{id}/submissions"]];
 

@@ -14,20 +14,20 @@ import {
 } from "./sheetKey";
 import { STATUS_LABELS } from "./status";
 
-const AFFECTED_PATHS = [
-  "/attendance/sheet",
-  "/attendance/editable",
-  "/attendance/summary",
-  "/attendance/records",
-  "/courses/{id}/attendance",
-  "/courses/{id}/attendance/students",
-  "/courses/{id}/attendance/dates",
-  "/home",
-  "/reports/attendance",
-  "/reports/changes",
-  "/reports/register",
-  "/reports/shortage",
-  "/reports/unmarked",
+const ATTENDANCE_QUERY_KEYS = [
+  ["/attendance/sheet"],
+  ["/attendance/editable"],
+  ["/attendance/summary"],
+  ["/attendance/records"],
+  ["/courses/{id}/attendance"],
+  ["/courses/{id}/attendance/students"],
+  ["/courses/{id}/attendance/dates"],
+  ["/home"],
+  ["/reports/attendance"],
+  ["/reports/changes"],
+  ["/reports/register"],
+  ["/reports/shortage"],
+  ["/reports/unmarked"],
 ];
 
 function buildRecordFields({ studentId, name, status, note }: SheetRecord): WriteField[] {
@@ -81,6 +81,6 @@ export function buildSaveSheetWrite(
     review: { path: "/attendance/sheet", params },
     resultQueryKey: getQueryKey("/attendance/sheet", params),
     replacesFailed: true,
-    invalidates: AFFECTED_PATHS.map((path) => [path]),
+    invalidates: ATTENDANCE_QUERY_KEYS,
   });
 }

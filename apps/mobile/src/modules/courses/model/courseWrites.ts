@@ -1,20 +1,9 @@
+import { ALL_QUERY_KEYS } from "@/api/queries";
 import type { Course, CourseLink, Term } from "@/api/schema";
 import { getChangedValues } from "@/components/form/changedValues";
 import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/sync/write";
 
 import { toCourseValues, type CourseValues } from "./courseForm";
-
-/** The queries that show a course's code, title, dates or links. */
-export const COURSE_QUERY_KEYS = [
-  ["/courses"],
-  ["/courses/{id}"],
-  ["/terms"],
-  ["/users/{id}"],
-  ["/timetable"],
-  ["/timetable/periods"],
-  ["/attendance/editable"],
-  ["/home"],
-];
 
 /** The records that the ids of `CourseValues` refer to. */
 export interface CourseReferences {
@@ -66,7 +55,7 @@ export function buildCreateCourseWrite(
     title: `Add course ${values.code}`,
     fields: buildFields(preview),
     preview: { id, ...preview, updatedAt: UNSAVED_VERSION },
-    invalidates: COURSE_QUERY_KEYS,
+    invalidates: ALL_QUERY_KEYS,
   });
 }
 
@@ -89,7 +78,7 @@ export function buildUpdateCourseWrite(
     review: { path: "/courses/{id}", params },
     preview,
     resultQueryKey: ["/courses/{id}", params],
-    invalidates: COURSE_QUERY_KEYS,
+    invalidates: ALL_QUERY_KEYS,
   });
 }
 
@@ -104,6 +93,6 @@ export function buildDeleteCourseWrite(course: Course): Write<"delete", "/course
     title: `Delete course ${course.code}`,
     fields: buildFields(course),
     review: { path: "/courses/{id}", params: { path } },
-    invalidates: COURSE_QUERY_KEYS,
+    invalidates: ALL_QUERY_KEYS,
   });
 }

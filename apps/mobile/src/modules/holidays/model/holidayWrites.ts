@@ -12,7 +12,12 @@ import { formatDateWithYear } from "@/time/format";
 
 import { getYear } from "./holidayDates";
 
-const HOLIDAY_QUERY_KEYS = [["/holidays/version"], ["/holidays/calendar"], ["/home"]];
+const HOLIDAY_QUERY_KEYS = [
+  ["/holidays/version"],
+  ["/holidays/calendar"],
+  ["/home"],
+  ["/reports/unmarked"],
+];
 
 function buildReviewSource(date: string, recordPath: ValuePath): ReviewSource {
   return { path: "/holidays/calendar", params: { query: { year: getYear(date) } }, recordPath };

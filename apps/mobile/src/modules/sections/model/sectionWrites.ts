@@ -1,3 +1,4 @@
+import { ALL_QUERY_KEYS } from "@/api/queries";
 import type { Section } from "@/api/schema";
 import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/sync/write";
 
@@ -54,8 +55,8 @@ export function buildUpdateSectionWrite(
     title: `Edit section ${section.name}`,
     fields: describeFields(values),
     preview: changes,
-    // The empty prefix matches every query: users, courses and slots all carry section names.
-    invalidates: [[]],
+    // Users, courses and slots all carry section names.
+    invalidates: ALL_QUERY_KEYS,
   });
 }
 
@@ -67,6 +68,6 @@ export function buildDeleteSectionWrite(section: Section): Write<"delete", "/sec
     action: "delete",
     title: `Delete section ${section.name}`,
     fields: describeFields({ name: section.name, year: String(section.year) }),
-    invalidates: [["/sections"], ["/courses"], ["/courses/{id}"], ["/home"]],
+    invalidates: ALL_QUERY_KEYS,
   });
 }

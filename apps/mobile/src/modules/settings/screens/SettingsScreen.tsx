@@ -16,11 +16,11 @@ import { useWrite } from "@/sync/useWrite";
 import { SettingPickerField } from "../components/SettingPickerField";
 import { useCountryOptions, useRegionOptions, useTimeZoneOptions } from "../hooks/settingsQueries";
 import {
-  buildUpdateSettingsWrite,
   settingsFormSchema,
   toSettingsValues,
   type SettingsFormValues,
 } from "../model/settingsForm";
+import { buildUpdateSettingsWrite } from "../model/settingsWrites";
 
 export function SettingsScreen(): ReactElement {
   const savedTenant = useCurrentTenant();

@@ -1,6 +1,6 @@
+import { ALL_QUERY_KEYS } from "@/api/queries";
 import type { Term, TermStatus } from "@/api/schema";
 import { getChangedValues } from "@/components/form/changedValues";
-import { COURSE_QUERY_KEYS } from "@/modules/courses/model/courseWrites";
 import { defineWrite, UNSAVED_VERSION, type Write } from "@/sync/write";
 
 import { buildDateRangeFields, type DateRangeValues } from "./dateRangeForm";
@@ -51,7 +51,7 @@ export function buildUpdateTermWrite(
     fields: buildDateRangeFields(values),
     review: { path: "/terms/{id}", params },
     preview: { ...values, status: getTermStatus(values, today) },
-    invalidates: COURSE_QUERY_KEYS,
+    invalidates: ALL_QUERY_KEYS,
   });
 }
 

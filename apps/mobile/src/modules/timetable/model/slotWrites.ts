@@ -14,6 +14,8 @@ export const TIMETABLE_QUERY_KEYS = [
   ["/timetable/rooms"],
   ["/attendance/editable"],
   ["/home"],
+  ["/reports/unmarked"],
+  ["/users/{id}"],
 ];
 
 const REQUEST_FIELDS = [

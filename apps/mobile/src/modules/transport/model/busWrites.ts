@@ -7,7 +7,7 @@ import { formatBusName } from "./routeLabels";
 
 export type BusFields = Pick<Bus, "number" | "routeId" | "routeName">;
 
-const BUS_QUERIES = [["/routes"], ["/routes/{id}"], ["/buses/{id}"], ["/buses/{id}/riders"]];
+const BUS_QUERY_KEYS = [["/routes"], ["/routes/{id}"], ["/buses/{id}"], ["/buses/{id}/riders"]];
 
 function describeFields({ number, routeName }: BusFields): WriteField[] {
   return [
@@ -34,7 +34,7 @@ export function buildCreateBusWrite(id: string, fields: BusFields): Write<"post"
     title: `Add ${formatBusName(fields.number)}`,
     fields: describeFields(fields),
     preview: { id, ...fields, updatedAt: UNSAVED_VERSION },
-    invalidates: BUS_QUERIES,
+    invalidates: BUS_QUERY_KEYS,
   });
 }
 
@@ -52,7 +52,7 @@ export function buildUpdateBusWrite(bus: Bus, fields: BusFields): Write<"patch",
     title: `Edit ${formatBusName(bus.number)}`,
     fields: describeFields(fields),
     preview: fields,
-    invalidates: BUS_QUERIES,
+    invalidates: BUS_QUERY_KEYS,
   });
 }
 
@@ -127,6 +127,6 @@ export function buildManualBoardingWrite(
       date,
       manual: true,
     } satisfies Boarding,
-    invalidates: [["/buses/{id}/riders"], ["/boardings"], ["/home"]],
+    invalidates: [["/buses/{id}/riders"], ["/boardings"], ["/home"], ["/reports/boardings"]],
   });
 }

@@ -1,11 +1,9 @@
+import { ALL_QUERY_KEYS } from "@/api/queries";
 import type { Route } from "@/api/schema";
 import type { PickerOption } from "@/components/form/pickerOptions";
 import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/sync/write";
 
 import type { RouteFields } from "./routeForm";
-
-/** The empty prefix matches every query: users, buses and reports all carry route names. */
-const ALL_QUERIES = [[]];
 
 function describeFields({ name, stops }: RouteFields): WriteField[] {
   return [
@@ -61,7 +59,7 @@ export function buildUpdateRouteWrite(
     title: `Edit route ${route.name}`,
     fields: describeFields(fields),
     preview: changes,
-    invalidates: ALL_QUERIES,
+    invalidates: ALL_QUERY_KEYS,
   });
 }
 
@@ -73,7 +71,7 @@ export function buildDeleteRouteWrite(route: Route): Write<"delete", "/routes/{i
     action: "delete",
     title: `Delete route ${route.name}`,
     fields: describeFields(route),
-    invalidates: ALL_QUERIES,
+    invalidates: ALL_QUERY_KEYS,
   });
 }
 
@@ -104,6 +102,6 @@ export function buildAssignRidersWrite(
     action: "create",
     title: `Assign students to ${route.name}`,
     fields: fields.filter((field) => field.value),
-    invalidates: ALL_QUERIES,
+    invalidates: ALL_QUERY_KEYS,
   });
 }

@@ -1,13 +1,9 @@
-import type { QueryKey } from "@tanstack/react-query";
-
+import { ALL_QUERY_KEYS } from "@/api/queries";
 import type { User, UserDetail } from "@/api/schema";
 import { ROLE_LABELS } from "@/modules/auth/model/roles";
 import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/sync/write";
 
 import type { LabelsById, UserFields } from "./userForm";
-
-/** Names, sections and courses of users appear in nearly every response, so all are refetched. */
-const ALL_QUERIES: QueryKey[] = [[]];
 
 const FIELD_LABELS: Record<keyof UserFields, string> = {
   role: "Role",
@@ -71,7 +67,7 @@ function describeExistingUser({ id }: User) {
     path: "/users/{id}",
     record: { type: "user", id },
     review: { path: "/users/{id}", params: { path: { id } } },
-    invalidates: ALL_QUERIES,
+    invalidates: ALL_QUERY_KEYS,
   } as const;
 }
 
@@ -97,7 +93,7 @@ export function buildCreateUserWrite(
       updatedAt: UNSAVED_VERSION,
     },
     resultQueryKey: ["/users/{id}", { path: { id } }],
-    invalidates: ALL_QUERIES,
+    invalidates: ALL_QUERY_KEYS,
   });
 }
 
