@@ -1,4 +1,5 @@
 import type { QueryState } from "../queryState";
+import { matchesSearch } from "../search";
 
 export interface PickerOption {
   value: string;
@@ -20,24 +21,12 @@ export interface PickerSource {
   emptyMessage?: string;
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
-
 /** Keeps the options that contain every word of `search`, ignoring case and accents. */
 export function filterOptions(
   options: readonly PickerOption[],
   search: string,
 ): readonly PickerOption[] {
-  const words = normalizeText(search).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return options;
-  return options.filter(({ label, description = "" }) => {
-    const text = normalizeText(`${label} ${description}`);
-    return words.every((word) => text.includes(word));
-  });
+  return options.filter(({ label, description }) => matchesSearch(search, [label, description]));
 }
 
 /** Returns the labels of `values` as one line, such as "CSE 1A, CSE 1B and 3 more". */

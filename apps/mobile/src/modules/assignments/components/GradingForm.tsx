@@ -10,6 +10,7 @@ import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { FormTextField } from "@/components/form/FormField";
 import { IconButton } from "@/components/IconButton";
+import { joinDetails } from "@/components/joinText";
 import { Screen, type ScreenProps } from "@/components/Screen";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -101,7 +102,7 @@ export function GradingForm({
               {entry.name}
             </Text>
             <Text variant="caption" color="secondary">
-              {[entry.rollNumber, entry.sectionName].filter(Boolean).join(" · ")}
+              {joinDetails(entry.rollNumber, entry.sectionName)}
             </Text>
           </Column>
         </Row>

@@ -1,9 +1,9 @@
 import type { MarksCell, MarksColumn, MarksRow } from "@/api/schema";
+import { matchesSearch } from "@/components/search";
 
 export function searchRows(rows: MarksRow[], search: string): MarksRow[] {
-  const term = search.trim().toLowerCase();
   return rows.filter(({ name, rollNumber, sectionName }) =>
-    [name, rollNumber, sectionName].some((text) => text?.toLowerCase().includes(term)),
+    matchesSearch(search, [name, rollNumber, sectionName]),
   );
 }
 

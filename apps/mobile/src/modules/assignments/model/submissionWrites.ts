@@ -1,9 +1,6 @@
 import type { Assignment } from "@/api/schema";
-import {
-  formatPhotoCount,
-  getAttachmentIds,
-  getLocalPhotos,
-} from "@/modules/attachments/model/photos";
+import { formatCount } from "@/components/formatCount";
+import { getAttachmentIds, getLocalPhotos } from "@/modules/attachments/model/photos";
 import type { PendingWrite } from "@/sync/pendingWrite";
 import { defineWrite, type Write } from "@/sync/write";
 
@@ -36,7 +33,7 @@ export function buildSubmissionWrite(
     title: `Submit ${title}`,
     fields: [
       { label: "Answer", value: work.text, serverPath: ["text"] },
-      { label: "Photos", value: formatPhotoCount(work.photos.length) },
+      { label: "Photos", value: formatCount(work.photos.length, "photo") },
     ],
     review: { path: "/assignments/{id}", params: { path: { id } }, recordPath: ["submission"] },
     preview: work,

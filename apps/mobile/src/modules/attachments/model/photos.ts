@@ -39,7 +39,3 @@ export function getLocalPhotos(photos: readonly Photo[]): LocalPhoto[] {
     .filter((photo) => photo.isLocal)
     .map(({ id }) => ({ id, uri: getLocalPhotoPath(id) }));
 }
-
-export function formatPhotoCount(count: number): string {
-  return count === 1 ? "1 photo" : `${count} photos`;
-}

@@ -4,6 +4,7 @@ import type { SheetRecord } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { TextField } from "@/components/form/TextField";
+import { joinDetails } from "@/components/joinText";
 import { Sheet } from "@/components/Sheet";
 import { Row } from "@/components/Stack";
 
@@ -32,7 +33,7 @@ export function NoteSheet({ record, onConfirm, onClose }: NoteSheetProps): React
       visible
       onClose={onClose}
       title={record.name}
-      subtitle={[record.rollNumber, STATUS_LABELS[record.status]].filter(Boolean).join(" · ")}
+      subtitle={joinDetails(record.rollNumber, STATUS_LABELS[record.status])}
       hasUnsavedChanges={note !== record.note}
       footer={<Button label="Done" onPress={confirmNote} />}
     >

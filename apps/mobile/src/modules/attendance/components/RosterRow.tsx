@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 
 import type { SheetRecord } from "@/api/schema";
+import { joinDetails } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 
@@ -61,7 +62,7 @@ export function ReadOnlyRosterRow({
   return (
     <ListRow
       title={name}
-      subtitle={[rollNumber, note].filter(Boolean).join(" · ")}
+      subtitle={joinDetails(rollNumber, note)}
       trailing={<StatusBadge status={isSaved ? status : null} />}
     />
   );

@@ -5,6 +5,7 @@ import { useCurrentTenant } from "@/api/account";
 import type { CourseSectionAttendance, CourseStudentAttendance, MarkedDate } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { formatCount } from "@/components/formatCount";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -13,12 +14,7 @@ import { formatDate, formatMonth } from "@/time/format";
 import { useToday } from "@/time/hooks";
 
 import { useCourseStudents, useMarkedDates } from "../hooks/courseAttendanceQueries";
-import {
-  formatClassCount,
-  formatPercentage,
-  formatStudentCount,
-  getAttendanceTone,
-} from "../model/percentage";
+import { formatPercentage, getAttendanceTone } from "../model/percentage";
 import { getSheetHref } from "../model/sheetKey";
 import { TotalsCard } from "./TotalsCard";
 
@@ -122,11 +118,11 @@ export function SectionAttendance({
           <TotalsCard
             totals={section}
             title={sectionName}
-            caption={`${formatClassCount(markedDateCount)} marked`}
+            caption={`${formatCount(markedDateCount, "class", "classes")} marked`}
             badge={
               studentsBelow?.length
                 ? {
-                    label: `${formatStudentCount(studentsBelow.length)} below ${minimum}%`,
+                    label: `${formatCount(studentsBelow.length, "student")} below ${minimum}%`,
                     tone: "warning",
                   }
                 : undefined

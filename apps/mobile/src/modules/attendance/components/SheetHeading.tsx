@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/Chip";
+import { formatCount } from "@/components/formatCount";
 import { Icon } from "@/components/Icon";
 import { Skeleton } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
@@ -12,7 +13,6 @@ import { sizes } from "@/theme/tokens";
 import { formatRelativeDate } from "@/time/format";
 import { useToday } from "@/time/hooks";
 
-import { formatStudentCount } from "../model/percentage";
 import type { QueuedSheet } from "../model/queuedSheet";
 
 interface SheetHeadingProps {
@@ -57,7 +57,7 @@ export function SheetHeading({
           </Row>
           {sheet && (
             <Text variant="caption" color="secondary" numberOfLines={2}>
-              {sheet.sectionNames.join(", ")} · {formatStudentCount(sheet.records.length)}
+              {sheet.sectionNames.join(", ")} · {formatCount(sheet.records.length, "student")}
             </Text>
           )}
         </Touchable>

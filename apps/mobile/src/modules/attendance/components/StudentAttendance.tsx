@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import type { AttendanceSummary, CourseAttendance } from "@/api/schema";
 import { EmptyState } from "@/components/EmptyState";
+import { joinDetails } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 import { ListScreen } from "@/components/ListScreen";
 import { RowGroup } from "@/components/RowGroup";
@@ -106,7 +107,7 @@ export function StudentAttendance({
       renderItem={({ courseTitle, date, note, status }) => (
         <ListRow
           title={courseTitle}
-          subtitle={[formatRelativeDate(date, today), note].filter(Boolean).join(" · ")}
+          subtitle={joinDetails(formatRelativeDate(date, today), note)}
           trailing={<StatusBadge status={status} />}
         />
       )}

@@ -1,4 +1,5 @@
 import type { AttendanceSheet, AttendanceStatus, SheetRecord } from "@/api/schema";
+import { matchesSearch } from "@/components/search";
 import { formatDate } from "@/time/format";
 
 export type Mark = Pick<SheetRecord, "status" | "note">;
@@ -25,23 +26,12 @@ export function countStatus(records: SheetRecord[], status: AttendanceStatus): n
   return records.filter((record) => record.status === status).length;
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replaceAll(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
-
 /** Matches part of a name or roll number, ignoring case and accents. */
 export function filterStudents<Student extends Pick<SheetRecord, "name" | "rollNumber">>(
   students: Student[],
   search: string,
 ): Student[] {
-  const text = normalizeText(search.trim());
-  if (text === "") return students;
-  return students.filter(({ name, rollNumber }) =>
-    normalizeText(`${name} ${rollNumber ?? ""}`).includes(text),
-  );
+  return students.filter(({ name, rollNumber }) => matchesSearch(search, [name, rollNumber]));
 }
 
 /** Says why the sheet of `date` cannot be saved today, or returns null when it can. */

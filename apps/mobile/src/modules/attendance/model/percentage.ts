@@ -1,4 +1,6 @@
 import type { AttendanceSummary, CourseAttendance, OverallAttendance } from "@/api/schema";
+import { formatCount } from "@/components/formatCount";
+import { joinDetails } from "@/components/joinText";
 import type { Tone } from "@/theme/palette";
 
 export function formatPercentage(percentage: number | null): string {
@@ -7,14 +9,6 @@ export function formatPercentage(percentage: number | null): string {
 
 export function getAttendanceTone({ isBelowMinimum }: { isBelowMinimum: boolean }): Tone {
   return isBelowMinimum ? "warning" : "primary";
-}
-
-export function formatClassCount(count: number): string {
-  return count === 1 ? "1 class" : `${count} classes`;
-}
-
-export function formatStudentCount(count: number): string {
-  return count === 1 ? "1 student" : `${count} students`;
 }
 
 export function describeMargin(course: CourseAttendance, minimum: number): string | null {
@@ -26,20 +20,20 @@ export function describeMargin(course: CourseAttendance, minimum: number): strin
   if (!isCurrent || classesToSpare === null) return null;
   return classesToSpare === 0
     ? "No classes to spare"
-    : `${formatClassCount(classesToSpare)} to spare`;
+    : `${formatCount(classesToSpare, "class", "classes")} to spare`;
 }
 
 /** Returns text such as "14 of 20 · Attend the next 4 to reach 75%". */
 export function describeCourseAttendance(course: CourseAttendance, minimum: number): string {
   if (course.totalCount === 0) return "No classes marked yet";
   const counts = `${course.attendedCount} of ${course.totalCount}`;
-  return [counts, describeMargin(course, minimum)].filter(Boolean).join(" · ");
+  return joinDetails(counts, describeMargin(course, minimum));
 }
 
 export function describeTotals({ attendedCount, totalCount }: OverallAttendance): string {
   return totalCount === 0
     ? "No classes marked yet"
-    : `${attendedCount} of ${formatClassCount(totalCount)}`;
+    : `${attendedCount} of ${formatCount(totalCount, "class", "classes")}`;
 }
 
 /** How many current courses are below the minimum. Undefined before the first record. */
@@ -51,7 +45,7 @@ export function describeStanding({
   const belowCount = items.filter((course) => course.isCurrent && course.isBelowMinimum).length;
   if (belowCount === 0) return { label: "On track", tone: "primary" };
   return {
-    label: `${belowCount} ${belowCount === 1 ? "course" : "courses"} below`,
+    label: `${formatCount(belowCount, "course")} below`,
     tone: "warning",
   };
 }

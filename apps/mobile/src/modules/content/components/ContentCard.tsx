@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 
 import type { ContentItem } from "@/api/schema";
 import { Card } from "@/components/Card";
+import { formatCount } from "@/components/formatCount";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { PhotoImage } from "@/modules/attachments/components/PhotoImage";
-import { formatPhotoCount } from "@/modules/attachments/model/photos";
 import { SyncBadge } from "@/modules/sync/components/SyncBadge";
 import type { Synced } from "@/sync/applyPreviews";
 import { formatRelativeDate } from "@/time/format";
@@ -36,7 +36,7 @@ export function ContentCard({ item }: { item: Synced<ContentItem> }): ReactEleme
             </Text>
           ) : null}
           <Text variant="small" color="secondary">
-            {coverId ? `${date} · ${formatPhotoCount(item.attachmentIds.length)}` : date}
+            {coverId ? `${date} · ${formatCount(item.attachmentIds.length, "photo")}` : date}
           </Text>
         </Column>
         {coverId && <PhotoImage attachmentId={coverId} size="thumbnail" style={styles.cover} />}

@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import type { Course, CourseLink } from "@/api/schema";
+import type { Course } from "@/api/schema";
 import { Card } from "@/components/Card";
 import { Icon, type IconName } from "@/components/Icon";
 import { IconBox } from "@/components/IconBox";
+import { joinDetails, joinNames } from "@/components/joinText";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useCourseColors } from "@/theme/courseColors";
@@ -16,10 +17,6 @@ const DESTINATIONS = [
   { label: "Marks", icon: "ribbon", segment: "marks" },
   { label: "Attendance", icon: "checkmark-done", segment: "attendance" },
 ] as const;
-
-function joinNames(links: readonly CourseLink[]): string {
-  return links.map((link) => link.name).join(", ");
-}
 
 export function CourseHeader({ course }: { course: Course }): ReactElement {
   const getCourseColor = useCourseColors();
@@ -34,7 +31,7 @@ export function CourseHeader({ course }: { course: Course }): ReactElement {
       <Card tint={color}>
         <Column gap="xxs">
           <Text variant="captionStrong" color={color}>
-            {[course.code, course.termName].filter(Boolean).join(" · ")}
+            {joinDetails(course.code, course.termName)}
           </Text>
           <Text role="heading" aria-level={2} variant="title" color={color}>
             {course.title}

@@ -1,9 +1,7 @@
 import type { ContentItem, User } from "@/api/schema";
-import {
-  formatPhotoCount,
-  getAttachmentIds,
-  getLocalPhotos,
-} from "@/modules/attachments/model/photos";
+import { getChangedValues } from "@/components/form/changedValues";
+import { formatCount } from "@/components/formatCount";
+import { getAttachmentIds, getLocalPhotos } from "@/modules/attachments/model/photos";
 import {
   defineWrite,
   type ReviewSource,
@@ -30,7 +28,7 @@ function describeValues(values: ContentValues): WriteField[] {
   const photoCount = values.photos.length;
   return [
     ...describeText(values),
-    { label: "Photos", value: formatPhotoCount(photoCount), isDefault: photoCount === 0 },
+    { label: "Photos", value: formatCount(photoCount, "photo"), isDefault: photoCount === 0 },
   ];
 }
 
@@ -72,12 +70,7 @@ export function buildUpdateContentWrite(
   values: ContentValues,
 ): Write<"patch", "/content/{id}"> {
   const { title, body, photos } = values;
-  const attachmentIds = getAttachmentIds(photos);
-  const changes = {
-    ...(title !== item.title && { title }),
-    ...(body !== item.body && { body }),
-    ...(attachmentIds.join() !== item.attachmentIds.join() && { attachmentIds }),
-  };
+  const changes = getChangedValues(item, { title, body, attachmentIds: getAttachmentIds(photos) });
   return defineWrite({
     method: "patch",
     path: "/content/{id}",

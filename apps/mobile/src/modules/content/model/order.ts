@@ -6,9 +6,3 @@ export function applyOrder<Item extends { id: string }>(
   const listedItems = orderedIds.flatMap((id) => items.find((item) => item.id === id) ?? []);
   return [...listedItems, ...items.filter((item) => !orderedIds.includes(item.id))];
 }
-
-export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
-  const result = [...items];
-  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
-  return result;
-}

@@ -7,6 +7,7 @@ import Sortable from "react-native-sortables";
 import type { ContentItem } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { moveItem } from "@/components/moveItem";
 import { NextPageStatus } from "@/components/NextPageStatus";
 import { loadNextPage } from "@/components/queryState";
 import { QueryView } from "@/components/QueryView";
@@ -20,7 +21,7 @@ import { spacing } from "@/theme/tokens";
 import { ReorderRow } from "../components/ReorderRow";
 import { useCourseContent } from "../hooks/contentQueries";
 import { buildReorderContentWrite } from "../model/contentWrites";
-import { applyOrder, moveItem } from "../model/order";
+import { applyOrder } from "../model/order";
 
 export function ReorderContentScreen(): ReactElement {
   const { courseId } = useLocalSearchParams<{ courseId: string }>();

@@ -1,5 +1,6 @@
 import type { Course, CourseLink } from "@/api/schema";
 import type { PickerOption } from "@/components/form/pickerOptions";
+import { joinDetails } from "@/components/joinText";
 
 const MAX_LISTED_NAMES = 2;
 
@@ -14,6 +15,6 @@ export function toCourseOption(course: Course): PickerOption {
   return {
     value: course.id,
     label: `${course.code} ${course.title}`,
-    description: [formatLinkNames(course.sections), course.termName].filter(Boolean).join(" · "),
+    description: joinDetails(formatLinkNames(course.sections), course.termName),
   };
 }

@@ -1,6 +1,7 @@
 import { ALL_QUERY_KEYS } from "@/api/queries";
 import type { Course, CourseLink, Term } from "@/api/schema";
 import { getChangedValues } from "@/components/form/changedValues";
+import { joinNames } from "@/components/joinText";
 import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/sync/write";
 
 import { toCourseValues, type CourseValues } from "./courseForm";
@@ -30,7 +31,6 @@ function buildPreview(
 }
 
 function buildFields(course: CoursePreview): WriteField[] {
-  const joinNames = (links: CourseLink[]): string => links.map(({ name }) => name).join(", ");
   return [
     { label: "Code", value: course.code, serverPath: ["code"] },
     { label: "Title", value: course.title, serverPath: ["title"] },

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useCurrentUser } from "@/api/account";
 import type { Announcement, Notice } from "@/api/schema";
 import { Avatar } from "@/components/Avatar";
+import { formatCount } from "@/components/formatCount";
 import { QueryView } from "@/components/QueryView";
 import { Sheet } from "@/components/Sheet";
 import { SkeletonRows } from "@/components/Skeleton";
@@ -17,7 +18,7 @@ import { useAnnouncementQuery } from "../hooks/noticeQueries";
 function AnnouncementDetails({ announcement }: { announcement: Announcement }): ReactElement {
   const { authorName, audienceName, recipientCount, body } = announcement;
   const isAdmin = useCurrentUser().role === "admin";
-  const recipients = `${recipientCount} ${recipientCount === 1 ? "person" : "people"}`;
+  const recipients = formatCount(recipientCount, "person", "people");
   return (
     <>
       <Row gap="md">

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Audience } from "@/api/schema";
+import { formatCount } from "@/components/formatCount";
 
 export const AUDIENCE_OPTIONS = [
   { value: "everyone", label: "Everyone" },
@@ -63,7 +64,7 @@ export function describeAudience({ audience, sectionIds }: AnnouncementFormValue
     case "admin":
       return "All admins";
     case "sections":
-      return `Students in ${sectionIds.length} ${sectionIds.length === 1 ? "section" : "sections"}`;
+      return `Students in ${formatCount(sectionIds.length, "section")}`;
     case "route":
       return "Everyone on the route";
   }

@@ -1,5 +1,6 @@
 import { ALL_QUERY_KEYS } from "@/api/queries";
 import type { Section } from "@/api/schema";
+import { getChangedValues } from "@/components/form/changedValues";
 import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/sync/write";
 
 import type { SectionFormValues } from "./sectionForm";
@@ -41,11 +42,7 @@ export function buildUpdateSectionWrite(
   section: Section,
   values: SectionFormValues,
 ): Write<"patch", "/sections/{id}"> {
-  const year = Number(values.year);
-  const changes = {
-    ...(values.name !== section.name && { name: values.name }),
-    ...(year !== section.year && { year }),
-  };
+  const changes = getChangedValues(section, { name: values.name, year: Number(values.year) });
   return defineWrite({
     ...describeExistingSection(section),
     method: "patch",

@@ -1,10 +1,8 @@
+import { formatCount } from "@/components/formatCount";
+import { joinDetails } from "@/components/joinText";
 import { findPrerequisites, type PendingWrite } from "@/sync/pendingWrite";
 import { CONFLICT_TITLE, MAX_ATTEMPTS } from "@/sync/retryPolicy";
 import { formatTime } from "@/time/format";
-
-export function formatChangeCount(count: number): string {
-  return count === 1 ? "1 change" : `${count} changes`;
-}
 
 /** Returns the banner's text, or null when there is nothing to report. */
 export function getBannerMessage(
@@ -14,18 +12,16 @@ export function getBannerMessage(
 ): string | null {
   if (!isOnline) {
     const unsentText = writes.length > 0 && `${writes.length} unsent`;
-    return ["You're offline", unsentText, lastSyncText && `Synced ${lastSyncText}`]
-      .filter(Boolean)
-      .join(" · ");
+    return joinDetails("You're offline", unsentText, lastSyncText && `Synced ${lastSyncText}`);
   }
   const failedWrites = writes.filter((write) => write.status === "failed");
   if (failedWrites.some((write) => write.error?.kind === "conflict")) {
     return `${CONFLICT_TITLE} Tap to review.`;
   }
-  if (failedWrites.length > 0) return `${formatChangeCount(failedWrites.length)} not synced`;
+  if (failedWrites.length > 0) return `${formatCount(failedWrites.length, "change")} not synced`;
   // A first attempt usually ends within a moment, and a banner for it would only flicker.
   const isDelayed = writes.some((write) => write.attempts > 0);
-  return isDelayed ? `${formatChangeCount(writes.length)} waiting to sync` : null;
+  return isDelayed ? `${formatCount(writes.length, "change")} waiting to sync` : null;
 }
 
 /** Says why `write` has not reached the server and what happens next. */
@@ -52,6 +48,6 @@ export function describeWriteStatus(
 
 export function getSignOutMessage(unsentCount: number): string {
   if (unsentCount === 0) return "You'll need a connection and your password to sign in again.";
-  const subject = unsentCount === 1 ? "1 change hasn't" : `${unsentCount} changes haven't`;
+  const subject = formatCount(unsentCount, "change hasn't", "changes haven't");
   return `${subject} reached the server. Unsent changes stay on this phone and are sent only when you sign in here again.`;
 }

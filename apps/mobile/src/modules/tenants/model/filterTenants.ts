@@ -1,18 +1,7 @@
 import type { Tenant } from "@/api/schema";
-
-/** Lower-cases and strips diacritics, so that "ecole" finds "École". */
-function normalizeText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
+import { matchesSearch } from "@/components/search";
 
 /** Returns the active tenants whose name or code contains every word of `search`. */
 export function filterTenants(tenants: Tenant[], search: string): Tenant[] {
-  const words = normalizeText(search).split(/\s+/);
-  return tenants.filter((tenant) => {
-    const text = normalizeText(`${tenant.name} ${tenant.code}`);
-    return tenant.active && words.every((word) => text.includes(word));
-  });
+  return tenants.filter(({ active, name, code }) => active && matchesSearch(search, [name, code]));
 }

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from "react";
 import type { Holiday } from "@/api/schema";
 import type { Action } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { joinNames } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Column } from "@/components/Stack";
@@ -89,7 +90,7 @@ function HolidayRows({ entries }: { entries: [string, Holiday[]][] }): ReactElem
             icon="sunny"
             tint="warning"
             title={isClosure ? `Closed on ${weekday}` : `${weekday} is a holiday`}
-            subtitle={holidays.map(({ name }) => name).join(", ")}
+            subtitle={joinNames(holidays)}
           />
         );
       })}

@@ -6,11 +6,11 @@ import type { Course } from "@/api/schema";
 import { Callout } from "@/components/Callout";
 import { FormField } from "@/components/form/FormField";
 import { MultiSelectField } from "@/components/form/MultiSelectField";
-import type { PickerOption } from "@/components/form/pickerOptions";
 import { SelectField } from "@/components/form/SelectField";
 import { QueryView } from "@/components/QueryView";
 import { SkeletonCards } from "@/components/Skeleton";
 import { CoursePickerField } from "@/modules/courses/components/CoursePickerField";
+import { toLinkOptions } from "@/modules/courses/model/courseForm";
 
 import { useRooms } from "../hooks/slotQueries";
 import type { SlotForm } from "../hooks/useSlotForm";
@@ -43,10 +43,6 @@ export function SlotFields({ form: { control }, courseQuery }: SlotForm): ReactE
   );
 }
 
-function toOption({ id, name }: { id: string; name: string }): PickerOption {
-  return { value: id, label: name };
-}
-
 function CourseMemberFields({
   control,
   course,
@@ -72,7 +68,7 @@ function CourseMemberFields({
             {...field}
             label="Sections"
             hint={course.sections.length > 1 ? "Choose several for a combined lecture." : undefined}
-            options={course.sections.map(toOption)}
+            options={toLinkOptions(course.sections)}
             emptyMessage="This course has no sections"
           />
         )}
@@ -82,7 +78,7 @@ function CourseMemberFields({
           <SelectField
             {...field}
             label="Faculty member"
-            options={course.faculty.map(toOption)}
+            options={toLinkOptions(course.faculty)}
             emptyMessage="This course has no faculty"
           />
         )}

@@ -1,4 +1,5 @@
 import type { Period } from "@/api/schema";
+import { joinNames } from "@/components/joinText";
 import type { SheetKey } from "@/modules/attendance/model/sheetKey";
 import type { Tone } from "@/theme/palette";
 import { toMinutes } from "@/time/calendar";
@@ -38,7 +39,7 @@ export function isInProgress(period: Period, now: LocalDateTime): boolean {
 }
 
 export function formatSections({ sections }: Pick<Period, "sections">): string {
-  return sections.map((section) => section.name).join(", ");
+  return joinNames(sections);
 }
 
 export function describeChange(period: Period): ChangeDescription | null {

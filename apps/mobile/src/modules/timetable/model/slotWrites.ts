@@ -1,4 +1,5 @@
-import type { Slot, SlotChanges } from "@/api/schema";
+import type { Slot } from "@/api/schema";
+import { getChangedValues } from "@/components/form/changedValues";
 import { defineWrite, type ReviewSource, type Write, type WriteField } from "@/sync/write";
 import { formatWeekday } from "@/time/format";
 
@@ -18,16 +19,10 @@ export const TIMETABLE_QUERY_KEYS = [
   ["/users/{id}"],
 ];
 
-const REQUEST_FIELDS = [
-  "courseId",
-  "sectionId",
-  "additionalSectionIds",
-  "facultyId",
-  "day",
-  "start",
-  "end",
-  "room",
-] as const;
+function toRequestFields(slot: Slot) {
+  const { courseId, sectionId, additionalSectionIds, facultyId, day, start, end, room } = slot;
+  return { courseId, sectionId, additionalSectionIds, facultyId, day, start, end, room };
+}
 
 function describeFields(slot: Slot): WriteField[] {
   const dayLabels = Object.fromEntries(WEEKDAYS.map((day) => [day, formatWeekday(day)]));
@@ -47,11 +42,11 @@ function getReviewSource({ id }: Slot): ReviewSource {
 }
 
 export function buildCreateSlotWrite(slot: Slot): Write<"post", "/timetable"> {
-  const { id, courseId, sectionId, additionalSectionIds, facultyId, day, start, end, room } = slot;
+  const { id } = slot;
   return defineWrite({
     method: "post",
     path: "/timetable",
-    body: { id, courseId, sectionId, additionalSectionIds, facultyId, day, start, end, room },
+    body: { id, ...toRequestFields(slot) },
     record: { type: SLOT_RECORD_TYPE, id },
     action: "create",
     title: `Add ${describeSlot(slot)}`,
@@ -62,12 +57,7 @@ export function buildCreateSlotWrite(slot: Slot): Write<"post", "/timetable"> {
 }
 
 export function buildUpdateSlotWrite(slot: Slot, edited: Slot): Write<"patch", "/timetable/{id}"> {
-  const changedFields = REQUEST_FIELDS.filter(
-    (name) => String(edited[name]) !== String(slot[name]),
-  );
-  const changes: SlotChanges = Object.fromEntries(
-    changedFields.map((name) => [name, edited[name]]),
-  );
+  const changes = getChangedValues(slot, toRequestFields(edited));
   return defineWrite({
     method: "patch",
     path: "/timetable/{id}",

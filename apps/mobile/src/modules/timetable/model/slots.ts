@@ -1,4 +1,5 @@
 import type { Course, Period, Slot, StudentClash } from "@/api/schema";
+import { formatCount } from "@/components/formatCount";
 import { UNSAVED_VERSION } from "@/sync/write";
 import { addDays, getWeekStart } from "@/time/calendar";
 import { formatTimeRange, formatWeekday } from "@/time/format";
@@ -86,8 +87,7 @@ export function describeSlot({ courseCode, day, start, end }: Slot): string {
 export function describeClashes(clashes: readonly StudentClash[]): string {
   return clashes
     .map(({ studentCount, courseTitle, start, end }) => {
-      const subject =
-        studentCount === 1 ? "1 student also has" : `${studentCount} students also have`;
+      const subject = formatCount(studentCount, "student also has", "students also have");
       return `${subject} ${courseTitle} at ${formatTimeRange(start, end)}.`;
     })
     .join(" ");

@@ -8,9 +8,9 @@ import { getData } from "@/api/client";
 import { useSessionStore } from "@/api/stores";
 import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/confirm";
+import { formatCount } from "@/components/formatCount";
 import { showToast } from "@/components/toast";
 import { useEraseCachedData } from "@/modules/sync/hooks/useEraseCachedData";
-import { formatChangeCount } from "@/modules/sync/model/syncMessages";
 import { useAccountStorage } from "@/sync/useAccountStorage";
 
 import { useEnterDisplayMode } from "../hooks/useEnterDisplayMode";
@@ -44,7 +44,7 @@ export function StartDisplayButton({ busId, busNumber }: StartDisplayButtonProps
   async function offerSyncReview(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: "Send your changes first",
-      message: `This device holds ${formatChangeCount(queue.writes.length)} that the server doesn't have. A display can't send changes, so send or discard them first.`,
+      message: `This device holds ${formatCount(queue.writes.length, "change")} that the server doesn't have. A display can't send changes, so send or discard them first.`,
       confirmLabel: "Review changes",
     });
     if (isConfirmed) router.push("/sync");

@@ -8,18 +8,14 @@ import { Button } from "@/components/Button";
 import { useFieldBoxStyle } from "@/components/form/FieldFrame";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
+import { moveItem } from "@/components/moveItem";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TextInput } from "@/components/TextInput";
 import { useServices } from "@/device/services";
 import { sizes, spacing } from "@/theme/tokens";
 
-import {
-  MAX_NAME_LENGTH,
-  MAX_STOP_COUNT,
-  moveStop,
-  type RouteFormValues,
-} from "../model/routeForm";
+import { MAX_NAME_LENGTH, MAX_STOP_COUNT, type RouteFormValues } from "../model/routeForm";
 
 interface StopInputProps {
   control: Control<RouteFormValues>;
@@ -111,7 +107,7 @@ export function StopsField({ form }: { form: UseFormReturn<RouteFormValues> }): 
             .map(({ label, icon, offset }) => ({
               label,
               icon,
-              onPress: () => setStopKeys(moveStop(stopKeys, key, offset)),
+              onPress: () => setStopKeys(moveItem(stopKeys, index, index + offset)),
             })),
           {
             label: "Remove stop",

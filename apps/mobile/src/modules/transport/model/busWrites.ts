@@ -1,4 +1,5 @@
 import type { Boarding, Bus, BusDisplay, Rider } from "@/api/schema";
+import { getChangedValues } from "@/components/form/changedValues";
 import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/sync/write";
 import { formatDateWithYear } from "@/time/format";
 import { toInstant, type LocalDateTime } from "@/time/zone";
@@ -44,8 +45,7 @@ export function buildUpdateBusWrite(bus: Bus, fields: BusFields): Write<"patch",
     method: "patch",
     params: { path: { id: bus.id } },
     body: {
-      ...(fields.number !== bus.number && { number: fields.number }),
-      ...(fields.routeId !== bus.routeId && { routeId: fields.routeId }),
+      ...getChangedValues(bus, { number: fields.number, routeId: fields.routeId }),
       baseUpdatedAt: bus.updatedAt,
     },
     action: "update",

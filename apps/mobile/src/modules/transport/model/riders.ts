@@ -1,4 +1,5 @@
 import type { Boarding, Rider } from "@/api/schema";
+import { joinDetails } from "@/components/joinText";
 import type { Synced } from "@/sync/applyPreviews";
 import { formatTime } from "@/time/format";
 
@@ -49,10 +50,6 @@ export function groupRiders(
   };
 }
 
-export function matchesSearch({ name, rollNumber }: Rider, search: string): boolean {
-  return `${name}\n${rollNumber ?? ""}`.toLowerCase().includes(search.trim().toLowerCase());
-}
-
 /** "CS3A07 · 07:42, 16:35 (manual)" or "CS3A07 · Took Bus 7 at 07:44" */
 export function describeRiderStatus(status: RiderStatus, timeZone: string): string {
   const times = status.busBoardings.map(
@@ -61,5 +58,5 @@ export function describeRiderStatus(status: RiderStatus, timeZone: string): stri
   const [other] = status.otherBoardings;
   const otherRide =
     other && `Took ${formatBusName(other.busNumber)} at ${formatTime(other.scannedAt, timeZone)}`;
-  return [status.rider.rollNumber, times.join(", ") || otherRide].filter(Boolean).join(" · ");
+  return joinDetails(status.rider.rollNumber, times.join(", ") || otherRide);
 }

@@ -33,9 +33,3 @@ export function toRouteFields({ name, stopKeys, stopNames }: RouteFormValues): R
     .map((stopName, index): Stop => ({ name: stopName, order: index + 1 }));
   return { name, stops };
 }
-
-export function moveStop(stopKeys: string[], key: string, offset: 1 | -1): string[] {
-  const movedKeys = stopKeys.filter((otherKey) => otherKey !== key);
-  movedKeys.splice(stopKeys.indexOf(key) + offset, 0, key);
-  return movedKeys;
-}

@@ -1,6 +1,7 @@
 import { ALL_QUERY_KEYS } from "@/api/queries";
 import type { Route } from "@/api/schema";
 import type { PickerOption } from "@/components/form/pickerOptions";
+import { joinNames } from "@/components/joinText";
 import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/sync/write";
 
 import type { RouteFields } from "./routeForm";
@@ -10,7 +11,7 @@ function describeFields({ name, stops }: RouteFields): WriteField[] {
     { label: "Name", value: name, serverPath: ["name"] },
     {
       label: "Stops",
-      value: stops.map((stop) => stop.name).join(", "),
+      value: joinNames(stops),
       serverPath: ["stops", "name"],
     },
   ];

@@ -8,6 +8,7 @@ import { DateField } from "@/components/form/DateField";
 import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
 import { navigateBack } from "@/components/ScreenHeader";
+import { matchesSearch } from "@/components/search";
 import { SearchField } from "@/components/SearchField";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useSyncedList, useSyncedRecord } from "@/sync/usePendingWrites";
@@ -18,7 +19,7 @@ import { BusSheet } from "../components/BusSheet";
 import { ManualBoardingSheet } from "../components/ManualBoardingSheet";
 import { RiderRow } from "../components/RiderRow";
 import { useBus, useRiders } from "../hooks/busQueries";
-import { groupRiders, matchesSearch, type RiderGroups } from "../model/riders";
+import { groupRiders, type RiderGroups } from "../model/riders";
 import { formatBusName } from "../model/routeLabels";
 
 type GroupName = keyof RiderGroups;
@@ -92,7 +93,9 @@ export function BusScreen(): ReactElement {
             </>
           )
         }
-        items={groups?.[groupName].filter(({ rider }) => matchesSearch(rider, search))}
+        items={groups?.[groupName].filter(({ rider }) =>
+          matchesSearch(search, [rider.name, rider.rollNumber]),
+        )}
         getKey={({ rider }) => rider.studentId}
         renderItem={(status) => (
           <RiderRow status={status} onAddBoarding={() => setBoardingRider(status.rider)} />

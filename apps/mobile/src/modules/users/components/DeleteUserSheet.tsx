@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import type { Role, UserDetail } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { Callout } from "@/components/Callout";
+import { formatCount } from "@/components/formatCount";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { Sheet } from "@/components/Sheet";
@@ -80,7 +81,7 @@ export function DeleteUserSheet({ user, onClose }: DeleteUserSheetProps): ReactE
         <Callout
           tone="warning"
           title="Reassign their classes first"
-          message={`They teach ${slotCount === 1 ? "1 class" : `${slotCount} classes`} in the timetable.`}
+          message={`They teach ${formatCount(slotCount, "class", "classes")} in the timetable.`}
         />
       )}
       <RowGroup>

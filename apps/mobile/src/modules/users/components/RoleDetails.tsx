@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import type { UserCourse, UserDetail } from "@/api/schema";
+import { formatCount } from "@/components/formatCount";
+import { joinDetails } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/SectionHeader";
@@ -47,8 +49,8 @@ export function StudentDetails({ user }: { user: UserDetail }): ReactElement {
 }
 
 function describeCourse({ code, termName, slotCount }: UserCourse): string {
-  const classes = slotCount === 1 ? "1 class a week" : `${slotCount} classes a week`;
-  return [code, termName, slotCount > 0 && classes].filter(Boolean).join(" · ");
+  const classes = `${formatCount(slotCount, "class", "classes")} a week`;
+  return joinDetails(code, termName, slotCount > 0 && classes);
 }
 
 export function FacultyDetails({ user }: { user: UserDetail }): ReactElement {

@@ -1,10 +1,11 @@
 import type { TimetableClash, User } from "@/api/schema";
 import type { PickerOption } from "@/components/form/pickerOptions";
+import { joinDetails } from "@/components/joinText";
 import { formatTimeRange, formatWeekday } from "@/time/format";
 
 /** What tells namesakes apart: a student's section and roll number, or else the email. */
 export function describeUser(user: User): string {
-  return [user.sectionName, user.rollNumber].filter(Boolean).join(" · ") || user.email;
+  return joinDetails(user.sectionName, user.rollNumber) || user.email;
 }
 
 export function toUserOption(user: User): PickerOption {

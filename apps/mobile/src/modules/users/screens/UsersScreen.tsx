@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useCurrentTenant } from "@/api/account";
 import { EmptyState } from "@/components/EmptyState";
 import { FilterChips } from "@/components/FilterChips";
+import { formatCount } from "@/components/formatCount";
 import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
 import { SearchField } from "@/components/SearchField";
@@ -77,7 +78,7 @@ export function UsersScreen(): ReactElement {
         listHeader={
           filterCount > 0 && (
             <SectionHeader
-              title={filterCount === 1 ? "1 filter on" : `${filterCount} filters on`}
+              title={`${formatCount(filterCount, "filter")} on`}
               action={{ label: "Clear filters", onPress: clearFilters }}
             />
           )
