@@ -1,6 +1,6 @@
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { systemClock } from "@/device/adapters/clock";
 import { sqliteDatabase } from "@/device/adapters/database";
@@ -26,6 +26,7 @@ import { createFakeNotifications } from "./fakes/notifications";
 import { createScriptedPushService } from "./fakes/push";
 import { browserScanner } from "./fakes/scanner";
 import { browserSecureStore } from "./fakes/secureStore";
+import { showBrowserSettingsHint } from "./fakes/settings";
 import { browserTextSharing } from "./fakes/textSharing";
 
 const DIRECTORY_PORT = 4000;
@@ -62,6 +63,7 @@ export function createDevServices(): Services {
     keyValueStore: localStorage,
     network: netInfoNetwork,
     notifications: createFakeNotifications(),
+    openSettings: isBrowser ? showBrowserSettingsHint : () => Linking.openSettings(),
     photoPicker: devicePhotoPicker,
     scanner: isBrowser ? browserScanner : deviceScanner,
     secureStore: isBrowser ? browserSecureStore : deviceSecureStore,

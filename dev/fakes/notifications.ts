@@ -10,7 +10,6 @@ export function createFakeNotifications(): SystemNotifications {
     async requestPermission() {
       permission = "granted";
     },
-    openSettings: doNothing,
     showNotification: doNothing,
     dismissNotifications: doNothing,
     onTap: () => () => undefined,

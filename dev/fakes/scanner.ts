@@ -1,7 +1,6 @@
 import { Asset } from "expo-asset";
 import decoderAsset from "zxing-wasm/reader/zxing_reader.wasm";
 
-import { showToast } from "@/components/toast";
 import { deviceScanner } from "@/device/adapters/scanner";
 import type { Scanner } from "@/device/scanner";
 
@@ -16,5 +15,4 @@ export const browserScanner: Scanner = {
     prepareZXingModule({ overrides: DECODER_OVERRIDES });
     return deviceScanner.requestPermission();
   },
-  openSettings: async () => showToast("Allow the camera in the browser's site settings.", "info"),
 };

@@ -65,6 +65,7 @@ export function createTestServices(server: FakeServer) {
     keyValueStore: createInMemoryKeyValueStore(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
+    openSettings: jest.fn(),
     photoPicker: createFakePhotoPicker(),
     scanner: createFakeScanner(),
     secureStore: createInMemorySecureStore(),

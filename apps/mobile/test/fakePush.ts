@@ -31,7 +31,6 @@ export function createFakeNotifications(launchTap?: NoticeNotification) {
   return {
     getPermission: jest.fn(async (): Promise<NotificationPermission> => "granted"),
     requestPermission: jest.fn(async () => undefined),
-    openSettings: jest.fn(async () => undefined),
     showNotification: jest.fn(async (_notification: NoticeNotification) => undefined),
     dismissNotifications: jest.fn(async () => undefined),
     onTap(handler) {

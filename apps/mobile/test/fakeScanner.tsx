@@ -12,7 +12,6 @@ export function createFakeScanner() {
   return {
     hasPermission: async () => isGranted,
     requestPermission: async () => isGranted,
-    openSettings: jest.fn(),
     View: FakeScannerView,
     setPermission(value: boolean) {
       isGranted = value;

@@ -13,7 +13,6 @@ export interface NoticeNotification {
 export interface SystemNotifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<void>;
-  openSettings(): Promise<void>;
   showNotification(notification: NoticeNotification): Promise<void>;
   dismissNotifications(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the unsubscribe function. */

@@ -13,8 +13,6 @@ export interface Scanner {
   hasPermission(): Promise<boolean>;
   /** Prompts if the system still allows it, and resolves with whether the camera may be used. */
   requestPermission(): Promise<boolean>;
-  /** Opens the app's page in the system settings, where a denied permission can be granted. */
-  openSettings(): Promise<void>;
   /** Fills its parent with the back camera's preview. The camera is on while this is mounted. */
   View: ComponentType<ScannerViewProps>;
 }

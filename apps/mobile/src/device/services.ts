@@ -37,6 +37,8 @@ export interface Services {
   keyValueStore: KeyValueStore;
   network: NetworkService;
   notifications: SystemNotifications;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSettings(): Promise<void>;
   photoPicker: PhotoPicker;
   scanner: Scanner;
   secureStore: SecureStore;

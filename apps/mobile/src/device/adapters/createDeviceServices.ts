@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { openSettings } from "expo-linking";
 
 import type { Services } from "../services";
 import { systemClock } from "./clock";
@@ -35,6 +36,7 @@ export function createDeviceServices(directoryUrl: string): Services {
     keyValueStore: createDeviceKeyValueStore(),
     network: netInfoNetwork,
     notifications: deviceNotifications,
+    openSettings,
     photoPicker: devicePhotoPicker,
     scanner: deviceScanner,
     secureStore: deviceSecureStore,

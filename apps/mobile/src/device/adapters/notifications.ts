@@ -1,5 +1,4 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from "expo-background-task";
-import { openSettings } from "expo-linking";
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -49,8 +48,6 @@ export const deviceNotifications: SystemNotifications = {
     await createChannel();
     await requestPermissionsAsync();
   },
-
-  openSettings,
 
   async showNotification(notification) {
     const { id, title, body } = notification.notice;

@@ -1,5 +1,4 @@
 import { Camera, CameraView, type BarcodeSettings } from "expo-camera";
-import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -23,6 +22,5 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactEle
 export const deviceScanner: Scanner = {
   hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
-  openSettings,
   View: ScannerView,
 };

@@ -1,4 +1,3 @@
-import { openSettings } from "expo-linking";
 import { type ReactElement, useEffect, useState } from "react";
 import { ActivityIndicator, View } from "react-native";
 
@@ -8,6 +7,7 @@ import { Icon, type IconName } from "@/components/Icon";
 import { Row } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
 import type { PhotoSource } from "@/device/photoPicker";
+import { useServices } from "@/device/services";
 import type { PendingWrite } from "@/sync/pendingWrite";
 import { makeStyles } from "@/theme/makeStyles";
 import { useTheme } from "@/theme/ThemeProvider";
@@ -49,6 +49,7 @@ export function PhotoField({
   const { colors } = useTheme();
   const discardPhotos = useDiscardPhotos();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  const { openSettings } = useServices();
   const { pickPhotos, preparingCount, errorMessage, isCameraDenied } = usePhotoPicking({
     draftKey,
     maxCount: MAX_PHOTO_COUNT - value.length,

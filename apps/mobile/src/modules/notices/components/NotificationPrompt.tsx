@@ -16,7 +16,7 @@ const DISMISSAL_DAYS = 30;
 
 /** Explains notifications before the system asks for the permission, which it does only once. */
 export function NotificationPrompt(): ReactElement | null {
-  const { keyValueStore, notifications } = useServices();
+  const { keyValueStore, notifications, openSettings } = useServices();
   const today = useToday();
   const [hiddenUntil, setHiddenUntil] = useState(() => keyValueStore.getItem(HIDDEN_UNTIL_KEY));
   const isDismissed = hiddenUntil !== null && today < hiddenUntil;
@@ -57,7 +57,7 @@ export function NotificationPrompt(): ReactElement | null {
         {permission === "askable" ? (
           <Button label="Turn on" size="small" onPress={requestPermission} />
         ) : (
-          <Button label="Open settings" size="small" onPress={notifications.openSettings} />
+          <Button label="Open settings" size="small" onPress={() => void openSettings()} />
         )}
       </Row>
     </Card>

@@ -109,7 +109,7 @@ test("a denied permission links to the settings", async () => {
 
   fireEvent.press(await screen.findByRole("button", { name: "Open settings" }));
 
-  expect(services.scanner.openSettings).toHaveBeenCalled();
+  expect(services.openSettings).toHaveBeenCalled();
 });
 
 test("scanning resumes on return from the settings", async () => {

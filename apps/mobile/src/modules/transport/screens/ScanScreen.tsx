@@ -16,7 +16,7 @@ import { useCameraPermission } from "../hooks/useCameraPermission";
 const TITLE = "Scan to board";
 
 export function ScanScreen(): ReactElement {
-  const { scanner } = useServices();
+  const { openSettings, scanner } = useServices();
   const isCameraAllowed = useCameraPermission();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const { result, isSending, submitCode, resetScan } = useBoardingScan();
@@ -55,7 +55,7 @@ export function ScanScreen(): ReactElement {
           action={{
             label: "Open settings",
             icon: "settings-outline",
-            onPress: () => void scanner.openSettings(),
+            onPress: () => void openSettings(),
           }}
         />
       </Screen>
