@@ -2,8 +2,8 @@ import type { Page } from "@playwright/test";
 import { getData } from "@semestra/dev/demo/api";
 import type { Demo } from "@semestra/dev/demo/context";
 
+import { tapButton } from "../support/controls";
 import type { Screen } from "../support/screens";
-import { tapButton } from "../support/transport";
 
 async function findNorthLoop({ logins }: Demo) {
   const { route } = await getData(logins.student.api.GET("/transport"));

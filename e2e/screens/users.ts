@@ -1,18 +1,16 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
 import type { Demo } from "@semestra/dev/demo/context";
 
+import { tapButton } from "../support/controls";
 import type { Screen } from "../support/screens";
 
-const tapButton = (name: string | RegExp) => (page: Page) =>
-  page.getByRole("button", { name, exact: true }).click();
 const getStudentPath = ({ logins }: Demo): string => `/users/${logins.student.id}`;
 const getSectionPath = ({ sections }: Demo): string => `/sections/${sections["CSE 3A"].id}`;
 
 export default [
   { name: "list", role: "admin", path: "/users" },
-  { name: "filters", role: "admin", path: "/users", open: tapButton("Filters") },
+  { name: "filters", role: "admin", path: "/users", open: (page) => tapButton(page, "Filters") },
   { name: "new", role: "admin", path: "/users/new", states: ["filled"] },
   {
     name: "added",
@@ -24,7 +22,7 @@ export default [
       await page
         .getByRole("textbox", { name: "Email", exact: true })
         .fill(`zoya.${randomUUID().slice(0, 4)}@riverside.example`);
-      await tapButton("Add user")(page);
+      await tapButton(page, "Add user");
       await page.getByTestId("setup-code").waitFor();
     },
   },
@@ -36,11 +34,21 @@ export default [
     role: "admin",
     path: getStudentPath,
     states: ["filled"],
-    open: tapButton(/Reset password/),
+    open: (page) => tapButton(page, /Reset password/),
   },
-  { name: "delete", role: "admin", path: getStudentPath, open: tapButton("Delete user") },
+  {
+    name: "delete",
+    role: "admin",
+    path: getStudentPath,
+    open: (page) => tapButton(page, "Delete user"),
+  },
   { name: "sections", role: "admin", path: "/sections" },
   { name: "section", role: "admin", path: getSectionPath },
-  { name: "edit-section", role: "admin", path: getSectionPath, open: tapButton("Edit section") },
+  {
+    name: "edit-section",
+    role: "admin",
+    path: getSectionPath,
+    open: (page) => tapButton(page, "Edit section"),
+  },
   { name: "settings", role: "admin", path: "/settings", states: ["filled", "long-names"] },
 ] satisfies Screen[];

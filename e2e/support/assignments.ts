@@ -3,6 +3,7 @@ import type { Person } from "@semestra/dev/demo/accounts";
 import { getData } from "@semestra/dev/demo/api";
 
 import type { College } from "./college";
+import { tapButton } from "./controls";
 import { signIn } from "./signIn";
 
 /** Creates a class with "Paging worksheet", worth 10 marks and due at 17:00 on `dueDayOffset`. */
@@ -28,10 +29,6 @@ export async function fetchSubmission(student: Person, id: string) {
     student.api.GET("/assignments/{id}", { params: { path: { id } } }),
   );
   return assignment.submission;
-}
-
-export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole("button", { name, exact: true }).last().click();
 }
 
 /** Signs in and opens "Paging worksheet" from the Assignments tab, under a student's `statusTab`. */

@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import type { Person } from "@semestra/dev/demo/accounts";
 import { getData } from "@semestra/dev/demo/api";
 
@@ -18,8 +17,4 @@ export async function createRide(college: College): Promise<Ride> {
   const bus = await getData(api.POST("/buses", { body: { routeId: route.id, number: "12" } }));
   const student = await college.createStudent({ routeId: route.id });
   return { routeId: route.id, busId: bus.id, student };
-}
-
-export function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
 }

@@ -5,8 +5,8 @@ import {
   fetchSubmission,
   openAssignment,
   submitText,
-  tapButton,
 } from "../support/assignments";
+import { tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { signIn } from "../support/signIn";
 

@@ -3,6 +3,7 @@ import type { Person } from "@semestra/dev/demo/accounts";
 import { getData } from "@semestra/dev/demo/api";
 
 import type { College } from "../support/college";
+import { pickDate, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { goOffline, goOnline } from "../support/network";
 import { signIn } from "../support/signIn";
@@ -28,18 +29,8 @@ async function signInAndPrefetch(page: Page, faculty: Person) {
   await Promise.all(responses);
 }
 
-async function tapButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).last().click();
-}
-
 function getOption(page: Page, name: string) {
   return page.getByRole("radio", { name });
-}
-
-async function chooseDate(page: Page, date: string) {
-  await tapButton(page, /^Date, /);
-  await page.getByTestId("date-time-input").fill(date);
-  await tapButton(page, "Done");
 }
 
 async function markAbsent(page: Page) {
@@ -74,7 +65,7 @@ test("check 4: an absence gives 0.0% and a presence on another day 50.0%", async
   await expectPercentage(studentPage, "0.0%");
 
   await tapButton(page, "Mark attendance");
-  await chooseDate(page, college.getDate(-1));
+  await pickDate(page, "Date", college.getDate(-1));
   await expect(getOption(page, "Asha Rao, Present")).toBeChecked();
   await tapButton(page, "Save");
   await tapButton(page, "Save anyway");
@@ -95,7 +86,7 @@ test("check 5: only an admin can change a record that is 8 days old", async ({
 
   await signIn(page, faculty);
   await tapButton(page, "Mark attendance");
-  await chooseDate(page, date);
+  await pickDate(page, "Date", date);
   await expect(page.getByText("Ask an admin to change it now.")).toBeVisible();
   await expect(page.getByRole("radio")).toHaveCount(0);
   expect((await faculty.api.PUT("/attendance/sheet", { body })).error?.code).toBe(

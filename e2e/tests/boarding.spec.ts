@@ -5,10 +5,11 @@ import type { Person } from "@semestra/dev/demo/accounts";
 import { getData } from "@semestra/dev/demo/api";
 
 import { pointCameraAt, test } from "../support/camera";
+import { tapButton } from "../support/controls";
 import { expect } from "../support/fixtures";
 import { goOffline } from "../support/network";
 import { signIn } from "../support/signIn";
-import { createRide, tapButton } from "../support/transport";
+import { createRide } from "../support/transport";
 
 async function openBusCode(adminPage: Page, busId: string): Promise<Locator> {
   await adminPage.goto(`/buses/${busId}/code`);

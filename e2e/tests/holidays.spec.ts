@@ -1,5 +1,5 @@
+import { pickDate } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { pickDate } from "../support/pickDate";
 import { signIn } from "../support/signIn";
 
 test("a new closure is marked on a timetable whose holidays were cached", async ({

@@ -2,13 +2,10 @@ import type { Page } from "@playwright/test";
 import { getData } from "@semestra/dev/demo/api";
 
 import type { College } from "../support/college";
+import { getButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { goOffline, goOnline, isApiUrl } from "../support/network";
 import { signIn, submitCredentials } from "../support/signIn";
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last();
-}
 
 function getRoomField(page: Page) {
   return page.getByRole("textbox", { name: "Room" });

@@ -6,8 +6,8 @@ import {
   fetchSubmission,
   openAssignment,
   submitText,
-  tapButton,
 } from "../support/assignments";
+import { tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { goOffline, goOnline, isApiUrl } from "../support/network";
 import { addPhotos } from "../support/photos";

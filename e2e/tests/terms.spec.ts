@@ -1,7 +1,7 @@
 import { getData } from "@semestra/dev/demo/api";
 
+import { pickDate } from "../support/controls";
 import { expect, test } from "../support/fixtures";
-import { pickDate } from "../support/pickDate";
 import { signIn } from "../support/signIn";
 
 test("a rollover gives the incoming cohort next term's course", async ({

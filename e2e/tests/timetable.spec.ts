@@ -3,16 +3,13 @@ import { activateUser, type Person } from "@semestra/dev/demo/accounts";
 import { getData } from "@semestra/dev/demo/api";
 
 import type { College } from "../support/college";
+import { tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { goOffline, goOnline } from "../support/network";
 import { signIn } from "../support/signIn";
 
 const MONDAY_CLASS = /^Operating Systems, Mon .* 09:00–10:00, B-204, Dr. Meera Nair, CSE 3A/;
 const ANY_CLASS = /^Operating Systems, /;
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 function fillField(page: Page, name: string, value: string): Promise<void> {
   return page.getByRole("textbox", { name, exact: true }).fill(value);

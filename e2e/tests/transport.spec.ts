@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
 import { getData } from "@semestra/dev/demo/api";
 
+import { tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { signIn } from "../support/signIn";
-import { createRide, tapButton } from "../support/transport";
+import { createRide } from "../support/transport";
 
 async function startDisplay(page: Page, busId: string): Promise<void> {
   await page.goto(`/buses/${busId}/code`);

@@ -1,13 +1,10 @@
 import type { Page } from "@playwright/test";
 import { getData } from "@semestra/dev/demo/api";
 
+import { tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { goOffline, goOnline } from "../support/network";
 import { signIn } from "../support/signIn";
-
-function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 async function openUser(page: Page, name: string): Promise<void> {
   await page.getByRole("tab", { name: "Users" }).click();

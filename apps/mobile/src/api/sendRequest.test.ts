@@ -11,7 +11,7 @@ const fetchUntilAborted: Fetch = (_request, init) =>
     init?.signal?.addEventListener("abort", () => reject(new Error("Aborted")));
   });
 
-function receive(response: Response) {
+function receiveResponse(response: Response) {
   return sendRequest(async () => response, new Request(URL));
 }
 
@@ -21,7 +21,7 @@ test("a problem document gives its code, title and field errors", async () => {
   const fieldErrors = { email: "Already in use." };
 
   await expect(
-    receive(createProblem(422, "duplicate_email", "That email is taken.", { fieldErrors })),
+    receiveResponse(createProblem(422, "duplicate_email", "That email is taken.", { fieldErrors })),
   ).rejects.toMatchObject({
     kind: "problem",
     code: "duplicate_email",
@@ -36,7 +36,9 @@ test.each([
   [429, true],
   [503, true],
 ])("a problem with status %i has isRetryable %s", async (status, isRetryable) => {
-  await expect(receive(createProblem(status, "internal_error", "Failed."))).rejects.toMatchObject({
+  await expect(
+    receiveResponse(createProblem(status, "internal_error", "Failed.")),
+  ).rejects.toMatchObject({
     isRetryable,
   });
 });
@@ -47,7 +49,7 @@ test.each([200, 401, 502])("an HTML page with status %i is a network failure", a
     headers: { "Content-Type": "text/html; charset=utf-8" },
   });
 
-  await expect(receive(page)).rejects.toMatchObject({ kind: "network", isRetryable: true });
+  await expect(receiveResponse(page)).rejects.toMatchObject({ kind: "network", isRetryable: true });
 });
 
 test("a rejected fetch is a network failure", async () => {

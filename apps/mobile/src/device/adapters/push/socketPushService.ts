@@ -22,7 +22,7 @@ export function createSocketPushService(
     for (const handler of handlers) handler(notice, delivery);
   }
 
-  async function catchUp(): Promise<void> {
+  async function emitMissedNotices(): Promise<void> {
     const { notices, isBacklog } = await fetchMissedNotices(account.api, store);
     for (const notice of notices) emitNotice(notice, { isBacklog });
   }
@@ -36,7 +36,7 @@ export function createSocketPushService(
   function updateSocket(): void {
     const isActive = focusManager.isFocused() && onlineManager.isOnline();
     if (isActive && handlers.size > 0 && store.read()) {
-      closeSocket ??= openNoticeSocket({ account, catchUp, onNotice: receiveNotice });
+      closeSocket ??= openNoticeSocket({ account, emitMissedNotices, onNotice: receiveNotice });
     } else {
       closeSocket?.();
       closeSocket = null;

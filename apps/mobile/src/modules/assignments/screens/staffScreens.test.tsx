@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createAssignment, createRosterEntry, createSubmission } from "@test/assignmentFixtures";
 import { createFakeServer } from "@test/fakeServer";
 import { admin, faculty } from "@test/fixtures";
@@ -18,10 +19,6 @@ function createServer() {
     nextCursor: null,
   });
   return server;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("the list counts the submissions that wait for a grade", async () => {

@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createAssignment, createSubmission, PAST_DUE_AT } from "@test/assignmentFixtures";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { student } from "@test/fixtures";
@@ -12,10 +13,6 @@ function createServer(assignment: Assignment) {
   server.respond("get", "/assignments/{id}", assignment);
   server.respond("post", "/submissions", createSubmission({ submittedAt: "2027-01-11T04:00:00Z" }));
   return server;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function submitAnswer(text: string) {

@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createProblem } from "@test/fakeServer";
 import { riverside, student } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -6,7 +7,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 async function requestCode() {
   fireEvent.changeText(await screen.findByLabelText("Email"), student.email);
   fireEvent.press(screen.getByText("Forgot your password?"));
-  fireEvent.press(await screen.findByRole("button", { name: "Email me a code" }));
+  await pressButton("Email me a code");
 }
 
 test("requesting a code leads to the code form with the same email", async () => {

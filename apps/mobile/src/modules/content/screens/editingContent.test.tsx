@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { course, createContentItem, createContentServer } from "@test/contentFixtures";
 import { createProblem } from "@test/fakeServer";
 import { faculty } from "@test/fixtures";
@@ -8,10 +9,6 @@ jest.mock("react-native-sortables", () => require("@test/sortablesMock"));
 
 const newUrl = `/courses/${course.id}/content/new`;
 const item = createContentItem();
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function typeTitle(title: string) {
   fireEvent.changeText(await screen.findByLabelText("Title"), title);

@@ -1,7 +1,8 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin, faculty, riverside, student } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 test.each([
   { user: student, label: "Scan to board" },
@@ -16,7 +17,7 @@ test.each([
 test("the admin's Create button lists what can be created", async () => {
   await renderApp({ user: admin });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Create" }));
+  await pressButton("Create");
 
   expect(await screen.findByText("Timetable slot")).toBeOnTheScreen();
 });
@@ -36,7 +37,7 @@ test("the sign-in route leads home while signed in", async () => {
 test("an unknown link offers a way home", async () => {
   await renderApp({ user: student, url: "/unknown" });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Go to the start" }));
+  await pressButton("Go to the start");
 
   expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
 });

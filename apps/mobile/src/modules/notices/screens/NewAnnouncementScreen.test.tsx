@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -14,7 +15,7 @@ test("sends the chosen role as the audience after confirmation", async () => {
   const server = createFakeServer();
   await submitAnnouncement("Faculty", server);
 
-  fireEvent.press(await screen.findByRole("button", { name: "Send" }));
+  await pressButton("Send");
 
   await waitFor(() =>
     expect(server.getRequests("post", "/announcements")[0]?.body).toMatchObject({
@@ -37,7 +38,7 @@ test("a rejected announcement keeps what was typed", async () => {
   );
   await submitAnnouncement("Admins", server);
 
-  fireEvent.press(await screen.findByRole("button", { name: "Send" }));
+  await pressButton("Send");
 
   expect(await screen.findByText("Nobody would receive this.")).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Staff meeting")).toBeOnTheScreen();

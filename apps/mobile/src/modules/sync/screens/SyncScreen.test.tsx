@@ -1,10 +1,11 @@
+import { pressButton } from "@test/actions";
 import { createTestServices } from "@test/createTestServices";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin, faculty } from "@test/fixtures";
 import { createInMemoryDatabase } from "@test/inMemoryDatabase";
 import { renderApp } from "@test/renderApp";
 import { buildRenameWrite } from "@test/syncHarness";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { Section } from "@/api/schema";
 import { migrateDatabase } from "@/sync/migrations";
@@ -34,10 +35,6 @@ async function setUpQueuedRename() {
   services.network.setOnline(false);
   const reconnect = () => act(async () => services.network.setOnline(true));
   return { server, services, reconnect };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("says so when nothing is waiting", async () => {

@@ -3,7 +3,7 @@ import { hillcrest, riverside } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
-async function search(text: string) {
+async function searchInstitutions(text: string) {
   await screen.findByText("Riverside College");
   fireEvent.changeText(screen.getByPlaceholderText("Search by name or code"), text);
 }
@@ -18,7 +18,7 @@ test("a fresh install lists the institutions", async () => {
 test("searching by code narrows the list", async () => {
   await renderApp();
 
-  await search("hit");
+  await searchInstitutions("hit");
 
   expect(screen.getByText("Hillcrest Institute")).toBeOnTheScreen();
   expect(screen.queryByText("Riverside College")).not.toBeOnTheScreen();
@@ -27,7 +27,7 @@ test("searching by code narrows the list", async () => {
 test("a search without results says so", async () => {
   await renderApp();
 
-  await search("oxford");
+  await searchInstitutions("oxford");
 
   expect(screen.getByText("No institution matches")).toBeOnTheScreen();
 });

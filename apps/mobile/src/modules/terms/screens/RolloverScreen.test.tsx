@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { autumnTerm, springTerm } from "@test/courseFixtures";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin } from "@test/fixtures";
@@ -23,10 +24,6 @@ async function openRollover() {
   server.respond("post", "/terms/rollover", summary);
   await renderApp({ server, user: admin, url: "/terms/rollover" });
   return server;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("nothing is applied before the admin confirms", async () => {

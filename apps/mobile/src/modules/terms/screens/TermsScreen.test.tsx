@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { springTerm } from "@test/courseFixtures";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin } from "@test/fixtures";
@@ -22,8 +23,8 @@ test("dates that cause a clash keep the sheet open and name the clash", async ()
   server.respond("patch", "/terms/{id}", () =>
     createProblem(422, "slot_overlap", "Room B-204 is taken."),
   );
-  fireEvent.press(await screen.findByRole("button", { name: "Edit Spring 2027" }));
-  fireEvent.press(await screen.findByRole("button", { name: /^Last day/ }));
+  await pressButton("Edit Spring 2027");
+  await pressButton(/^Last day/);
   fireEvent.changeText(screen.getByTestId("date-time-input"), "2027-07-30");
 
   fireEvent.press(screen.getByRole("button", { name: "Save term" }));

@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin, faculty, student } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -13,10 +14,6 @@ function createServer(periods: Period[] = [createPeriod()]) {
   const server = createFakeServer();
   server.respond("get", "/timetable/periods", { items: periods, nextCursor: null });
   return server;
-}
-
-async function pressButton(name: RegExp | string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("marks the class in progress by the tenant's clock", async () => {

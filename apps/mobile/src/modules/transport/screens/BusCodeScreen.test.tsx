@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -16,10 +17,6 @@ function renderBusCode(responses = [busCode]) {
   server.respond("get", "/buses/{id}/qr", () => pendingResponses.shift() ?? busCode);
   server.respond("post", "/buses/{id}/displays", { id: "display-1", displayToken: DISPLAY_TOKEN });
   return renderApp({ server, user: admin, url: `/buses/${bus.id}/code` });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 async function startDisplay() {

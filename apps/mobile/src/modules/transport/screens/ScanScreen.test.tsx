@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeScanner } from "@test/fakeScanner";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { student } from "@test/fixtures";
@@ -90,7 +91,7 @@ test("a student can scan again after being offline", async () => {
 test("the torch button turns the torch on", async () => {
   await renderScanner();
 
-  fireEvent.press(await screen.findByRole("button", { name: "Turn torch on" }));
+  await pressButton("Turn torch on");
 
   expect(await screen.findByTestId("camera")).toHaveProp("isTorchOn", true);
 });
@@ -107,7 +108,7 @@ test("the camera is off under another screen", async () => {
 test("a denied permission links to the settings", async () => {
   const { services } = await renderScanner({ isCameraAllowed: false });
 
-  fireEvent.press(await screen.findByRole("button", { name: "Open settings" }));
+  await pressButton("Open settings");
 
   expect(services.openSettings).toHaveBeenCalled();
 });

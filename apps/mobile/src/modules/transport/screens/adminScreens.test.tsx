@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer } from "@test/fakeServer";
 import { admin, student } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -17,10 +18,6 @@ function renderAdminScreen(url: string) {
   server.respond("get", "/buses/{id}/riders", { items: [rider], nextCursor: null });
   server.respond("get", "/buses/{id}/displays", { items: [], nextCursor: null });
   return renderApp({ server, user: admin, url });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("a route opens its buses", async () => {

@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin, student } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -27,7 +28,7 @@ test("the new user's setup code can be shared", async () => {
   const { services } = await renderNewUser();
   await submitUser(student.email);
 
-  fireEvent.press(await screen.findByRole("button", { name: "Share" }));
+  await pressButton("Share");
 
   expect(services.textSharing.shareText).toHaveBeenCalledWith(expect.stringContaining(SETUP_CODE));
 });

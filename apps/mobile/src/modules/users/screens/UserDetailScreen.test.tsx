@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer } from "@test/fakeServer";
 import { admin, faculty, student } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -34,7 +35,7 @@ test("the delete confirmation offers to disable instead", async () => {
   const { server } = await renderDetail(createUserDetail(student));
   fireEvent.press(await screen.findByText("Delete user"));
 
-  fireEvent.press(await screen.findByRole("button", { name: "Disable instead" }));
+  await pressButton("Disable instead");
 
   expect(await screen.findByText("Account disabled")).toBeOnTheScreen();
   expect(server.getRequests("patch", "/users/{id}")[0]?.body).toMatchObject({ disabled: true });
@@ -57,7 +58,7 @@ test("faculty with classes cannot be deleted", async () => {
 
 test("an edit sends the changed field with its base version", async () => {
   const { server } = await renderDetail(createUserDetail(student));
-  fireEvent.press(await screen.findByRole("button", { name: "Edit user" }));
+  await pressButton("Edit user");
   fireEvent.changeText(await screen.findByLabelText("Roll number"), "23CS099");
 
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
