@@ -11,7 +11,7 @@ export function tapButton(page: Page, name: string | RegExp): Promise<void> {
 
 /** Sets the date field named `label` to `date` ("YYYY-MM-DD"). */
 export async function pickDate(page: Page, label: string, date: string): Promise<void> {
-  await page.getByRole("button", { name: `${label},` }).click();
+  await tapButton(page, new RegExp(`^${label},`));
   await page.getByTestId("date-time-input").fill(date);
-  await page.getByRole("button", { name: "Done" }).click();
+  await tapButton(page, "Done");
 }

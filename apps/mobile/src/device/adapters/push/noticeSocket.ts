@@ -10,7 +10,7 @@ const MAX_BACKOFF_MS = 60_000;
 interface NoticeSocketOptions {
   account: PushAccount;
   /** Runs on each connection. If it rejects, the socket reconnects and it runs again. */
-  catchUp(): Promise<void>;
+  emitMissedNotices(): Promise<void>;
   onNotice(notice: Notice): void;
 }
 
@@ -20,7 +20,11 @@ function getBackoffMs(failureCount: number): number {
 }
 
 /** Keeps a connection open, reconnecting with backoff. Returns the function that closes it. */
-export function openNoticeSocket({ account, catchUp, onNotice }: NoticeSocketOptions): () => void {
+export function openNoticeSocket({
+  account,
+  emitMissedNotices,
+  onNotice,
+}: NoticeSocketOptions): () => void {
   const url = `${account.apiBaseUrl.replace(/^http/, "ws").replace(/\/$/, "")}/notices/socket`;
   let activeSocket: WebSocket | null = null;
   /** The idle timeout while connected, and the backoff delay otherwise. */
@@ -50,7 +54,7 @@ export function openNoticeSocket({ account, catchUp, onNotice }: NoticeSocketOpt
     restartTimer(() => scheduleReconnect(socket), IDLE_TIMEOUT_MS);
     if (message.type === "notice") onNotice(message.notice);
     if (message.type === "ready") {
-      catchUp().then(
+      emitMissedNotices().then(
         () => (failureCount = 0),
         () => scheduleReconnect(socket),
       );

@@ -16,7 +16,7 @@ import { useCameraPermission } from "../hooks/useCameraPermission";
 const TITLE = "Scan to board";
 
 export function ScanScreen(): ReactElement {
-  const { openSettings, scanner } = useServices();
+  const { openSettings } = useServices();
   const isCameraAllowed = useCameraPermission();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const { result, isSending, submitCode, resetScan } = useBoardingScan();
