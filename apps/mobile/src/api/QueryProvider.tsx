@@ -1,6 +1,6 @@
 import { focusManager, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from "react";
-import { AppState } from "react-native";
+import { AppState, type AppStateStatus } from "react-native";
 
 import { ApiError } from "./ApiError";
 
@@ -34,14 +34,19 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** An app that is `inactive`, as under a permission prompt on iOS, is still on screen. */
+function updateFocus(status: AppStateStatus): void {
+  focusManager.setFocused(status !== "background");
+}
+
 /** Provides a QueryClient that lives as long as this component. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const [client] = useState(createQueryClient);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (status) =>
-      focusManager.setFocused(status === "active"),
-    );
+    // iOS mounts the app for a background task too, and Android remounts it after its last change.
+    updateFocus(AppState.currentState);
+    const subscription = AppState.addEventListener("change", updateFocus);
     return () => subscription.remove();
   }, []);
 

@@ -52,6 +52,31 @@ test.each([200, 401, 502])("an HTML page with status %i is a network failure", a
   await expect(receiveResponse(page)).rejects.toMatchObject({ kind: "network", isRetryable: true });
 });
 
+test("a truncated JSON body is a network failure", async () => {
+  const response = new Response('{"items":[{"id"', {
+    headers: { "Content-Type": "application/json" },
+  });
+
+  await expect(receive(response)).rejects.toMatchObject({ kind: "network", isRetryable: true });
+});
+
+test("a file shorter than its Content-Length is a network failure", async () => {
+  const response = new Response(new Uint8Array(3), {
+    headers: { "Content-Type": "image/jpeg", "Content-Length": "4" },
+  });
+
+  await expect(receive(response)).rejects.toMatchObject({ kind: "network" });
+});
+
+test("a complete file keeps its bytes", async () => {
+  const bytes = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
+  const headers = { "Content-Type": "image/jpeg", "Content-Length": "4" };
+
+  const response = await receive(new Response(bytes, { headers }));
+
+  expect(new Uint8Array(await response.arrayBuffer())).toEqual(bytes);
+});
+
 test("a rejected fetch is a network failure", async () => {
   const fetch = () => Promise.reject(new Error("Connection refused"));
 

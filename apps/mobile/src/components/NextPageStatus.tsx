@@ -21,7 +21,12 @@ export function NextPageStatus({ query }: { query: QueryState | undefined }): Re
   }
   if (query.fetchStatus === "fetching") {
     return (
-      <ActivityIndicator aria-label="Loading more" color={colors.primary} style={styles.status} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Loading more"
+        color={colors.primary}
+        style={styles.status}
+      />
     );
   }
   return (

@@ -1,7 +1,6 @@
 import { BottomSheetView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "@/theme/tokens";
@@ -10,6 +9,7 @@ import { IconButton } from "./IconButton";
 import { useSheetStack } from "./sheetStack";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 export interface SheetContentProps {
   title: string;
@@ -38,13 +38,15 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - spacing.xxl - spacing.lg;
   const isTopSheet = useSheetStack(({ sheetIds }) => sheetIds.at(-1) === sheetId);
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   // The sheet is sized by its content, so this padding lifts the content above the keyboard.
   const paddingBottom = Math.max(insets.bottom, isTopSheet ? keyboardHeight : 0);
 
   return (
     <BottomSheetView>
       <View
+        // A flattened view has no native view to receive the VoiceOver escape gesture.
+        collapsable={false}
         role="dialog"
         aria-label={title}
         aria-hidden={!isTopSheet}

@@ -10,6 +10,7 @@ import type { IconName } from "./Icon";
 import { Pill } from "./Pill";
 import type { ToastKind } from "./toast";
 import { useAnnouncement } from "./useAnnouncement";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 const icons: Record<ToastKind, IconName> = {
   success: "checkmark-circle",
@@ -56,10 +57,18 @@ const config: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={config} position="bottom" bottomOffset={useTabBarHeight() + spacing.xl} />;
+  const bottomOffset = useTabBarHeight() + spacing.xl;
+  const keyboardHeight = useKeyboardHeight();
+  // `avoidKeyboard` works on iOS only, and Android does not resize an edge-to-edge window.
+  return (
+    <View style={[styles.layer, { bottom: keyboardHeight }]}>
+      <Toast config={config} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
   toast: { width: "100%", paddingHorizontal: spacing.md, pointerEvents: "none" },
   pressableToast: { pointerEvents: "box-none" },
 });

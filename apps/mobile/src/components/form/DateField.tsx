@@ -32,9 +32,10 @@ export function DateField({
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
-  let defaultDate = today;
-  if (minimumDate && defaultDate < minimumDate) defaultDate = minimumDate;
-  if (maximumDate && defaultDate > maximumDate) defaultDate = maximumDate;
+  // The iOS picker shows the nearest allowed date, but reports no change for it.
+  let initialDate = value || today;
+  if (minimumDate && initialDate < minimumDate) initialDate = minimumDate;
+  if (maximumDate && initialDate > maximumDate) initialDate = maximumDate;
 
   return (
     <View>
@@ -48,7 +49,7 @@ export function DateField({
         <DateTimePicker
           mode="date"
           title={label}
-          value={value || defaultDate}
+          value={initialDate}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={(date) => {

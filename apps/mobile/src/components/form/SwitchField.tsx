@@ -29,7 +29,8 @@ export function SwitchField({
         <FieldMessage error={error} hint={hint} />
       </Column>
       <Switch
-        aria-label={label}
+        // `Switch` does not translate `aria-label` for iOS and Android.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

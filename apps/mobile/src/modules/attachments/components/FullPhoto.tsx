@@ -33,7 +33,12 @@ export function FullPhoto({ attachmentId, label }: FullPhotoProps): ReactElement
   if (!uri) {
     return (
       <View style={styles.status}>
-        <ActivityIndicator aria-label="Loading" size="large" color={colors.onMedia} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading"
+          size="large"
+          color={colors.onMedia}
+        />
       </View>
     );
   }

@@ -99,7 +99,11 @@ export function PhotoField({
         ))}
         {Array.from({ length: preparingCount }, (_, index) => (
           <View key={index} style={styles.emptyTile}>
-            <ActivityIndicator aria-label="Preparing photo" color={colors.primaryText} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel="Preparing photo"
+              color={colors.primaryText}
+            />
           </View>
         ))}
         {isEditable &&

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { makeStyles } from "@/theme/makeStyles";
 import { useTheme } from "@/theme/ThemeProvider";
 import { radii, spacing } from "@/theme/tokens";
@@ -33,6 +34,7 @@ export function PhotoViewer({
   const [zoomedById, setZoomedById] = useState<Record<string, boolean>>({});
   const isCurrentZoomed = zoomedById[attachmentIds[currentIndex] ?? ""] ?? false;
   const photoCount = attachmentIds.length;
+  useAnnouncement(`Photo ${currentIndex + 1} of ${photoCount}`);
 
   return (
     <Modal
@@ -88,11 +90,7 @@ export function PhotoViewer({
               disabled={currentIndex <= 0}
               onPress={() => list.current?.scrollToIndex({ index: currentIndex - 1 })}
             />
-            <Text
-              aria-live="polite"
-              variant="label"
-              color={{ fill: colors.media, text: colors.onMedia }}
-            >
+            <Text variant="label" color={{ fill: colors.media, text: colors.onMedia }}>
               {currentIndex + 1} of {photoCount}
             </Text>
             <IconButton

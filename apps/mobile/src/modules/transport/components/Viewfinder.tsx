@@ -8,6 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { navigateBack } from "@/components/ScreenHeader";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { useServices } from "@/device/services";
 import { useIsOnline } from "@/sync/useIsOnline";
 import { makeStyles } from "@/theme/makeStyles";
@@ -55,6 +56,8 @@ export function Viewfinder({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const frameSize = Math.min(width * 0.72, height * 0.5, MAX_FRAME_SIZE);
   const overlayColor = { fill: colors.mediaOverlay, text: colors.onMedia };
+  const hint = getHint(isSending, isOnline);
+  useAnnouncement(hint);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -84,8 +87,8 @@ export function Viewfinder({
           {isSending && <ActivityIndicator aria-hidden size="large" color={colors.onMedia} />}
         </View>
         <View style={styles.capsule}>
-          <Text aria-live="polite" variant="label" color={overlayColor} align="center">
-            {getHint(isSending, isOnline)}
+          <Text variant="label" color={overlayColor} align="center">
+            {hint}
           </Text>
         </View>
       </View>
