@@ -2,7 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 
 import { expect, test } from "../support/fixtures";
 import { openScreen } from "../support/openScreen";
-import { importScreens } from "../support/screens";
+import { getScreenStates, importScreens } from "../support/screens";
 import { captureStableFrame } from "../support/settle";
 
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
@@ -11,7 +11,7 @@ for (const screen of await importScreens()) {
   test(`${screen.feature}/${screen.name} as ${screen.role} has no axe violation`, async ({
     page,
   }) => {
-    await openScreen(page, screen, "filled");
+    await openScreen(page, screen, getScreenStates(screen)[0] ?? "filled");
 
     for (const colorScheme of ["light", "dark"] as const) {
       await page.emulateMedia({ colorScheme });

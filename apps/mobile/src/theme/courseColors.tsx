@@ -11,6 +11,9 @@ import { assignColorIndexes, hashToIndex } from "./colorIndexes";
 import type { ColorPair } from "./palette";
 import { useTheme } from "./ThemeProvider";
 
+/** The number of leading palette entries that differ clearly in hue. */
+const DISTINCT_COLOR_COUNT = 5;
+
 const ColorIndexContext = createContext<ReadonlyMap<string, number>>(new Map());
 
 interface CourseColorProviderProps {
@@ -23,7 +26,8 @@ export function CourseColorProvider({
   courseIds,
   children,
 }: CourseColorProviderProps): ReactElement {
-  const colorCount = useTheme().courseColors.length;
+  const paletteSize = useTheme().courseColors.length;
+  const colorCount = Math.min(Math.max(courseIds.length, DISTINCT_COLOR_COUNT), paletteSize);
   const indexById = useMemo(
     () => assignColorIndexes(courseIds, colorCount),
     [courseIds, colorCount],

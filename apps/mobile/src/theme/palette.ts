@@ -87,6 +87,7 @@ export interface Theme {
   scheme: ColorScheme;
   colors: Colors;
   tones: Record<Tone, ToneColors>;
+  /** Ordered by distinctness: the last entries resemble earlier ones. */
   courseColors: readonly [ColorPair, ...ColorPair[]];
   /** Values for the `boxShadow` style. */
   shadows: Record<"card" | "hero" | "floating" | "thumb", string>;
@@ -120,8 +121,8 @@ export const themes: Record<ColorScheme, Theme> = {
       { fill: "#FFF7E6", text: "#A36100" },
       { fill: "#F2F0FA", text: "#5B4FA2" },
       { fill: "#EBF9F9", text: "#007C89" },
-      { fill: "#FFF9E6", text: "#886D00" },
       { fill: "#F0F4F8", text: "#3E5463" },
+      { fill: "#FFF9E6", text: "#886D00" },
     ],
     shadows: {
       card: "0 4px 14px rgba(10, 124, 89, 0.06)",
@@ -157,8 +158,8 @@ export const themes: Record<ColorScheme, Theme> = {
       { fill: "#372611", text: "#F5BC72" },
       { fill: "#262143", text: "#C0B6F7" },
       { fill: "#102F37", text: "#7AD7E3" },
-      { fill: "#302C11", text: "#E3D06E" },
       { fill: "#212B36", text: "#B4C7D6" },
+      { fill: "#302C11", text: "#E3D06E" },
     ],
     shadows: {
       card: "0 4px 14px rgba(0, 0, 0, 0.2)",

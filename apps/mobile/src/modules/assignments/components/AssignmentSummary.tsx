@@ -5,6 +5,7 @@ import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { LinkedText } from "@/modules/content/components/LinkedText";
 import { useNow } from "@/time/hooks";
 
 import { formatDue, formatMaxMarks } from "../model/assignmentLabels";
@@ -26,7 +27,7 @@ export function AssignmentSummary({ assignment, badges }: AssignmentSummaryProps
         <Badge label={formatMaxMarks(maxMarks)} icon="ribbon-outline" />
         {badges}
       </Row>
-      {instructions ? <Text selectable>{instructions}</Text> : null}
+      {instructions ? <LinkedText text={instructions} /> : null}
     </Card>
   );
 }
