@@ -17,6 +17,10 @@ export interface Calendar {
   getInstant: (dayOffset: number, time: string) => string;
 }
 
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, "day").format(DATE_FORMAT);
+}
+
 export function createCalendar(timeZone: string): Calendar {
   const today = dayjs.utc(dayjs().tz(timeZone).format(DATE_FORMAT));
   const getDay = (dayOffset = 0): Dayjs => today.add(dayOffset, "day");

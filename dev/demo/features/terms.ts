@@ -1,4 +1,5 @@
 import { getData, type PostBody } from "../api";
+import { addDays } from "../calendar";
 import type { DemoContext } from "../context";
 
 const TERM_DAY_COUNT = 16 * 7;
@@ -8,12 +9,6 @@ const PAST_COURSES = [
   { code: "CS252", title: "Computer Architecture", facultyOf: "CS303" },
   { code: "MA152", title: "Numerical Methods", facultyOf: "MA201" },
 ] as const;
-
-function addDays(date: string, dayCount: number): string {
-  const instant = new Date(date);
-  instant.setUTCDate(instant.getUTCDate() + dayCount);
-  return instant.toISOString().slice(0, 10);
-}
 
 function buildTerm(name: string, startsOn: string): PostBody<"/terms"> {
   return { name, startsOn, endsOn: addDays(startsOn, TERM_DAY_COUNT - 1) };

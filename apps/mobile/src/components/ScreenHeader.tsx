@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { sizes } from "@/theme/tokens";
 
 import { IconButton } from "./IconButton";
+import { navigateBack } from "./navigateBack";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 
@@ -17,12 +17,6 @@ export interface ScreenHeaderProps {
   accentTitle?: boolean;
   actions?: ReactNode;
   onBack?: () => void;
-}
-
-/** A screen that was opened by a deep link has no history, so it returns to the root. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
 }
 
 export function ScreenHeader({

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "./EmptyState";
+import { navigateBack } from "./navigateBack";
 import { Screen } from "./Screen";
-import { navigateBack } from "./ScreenHeader";
 
 export function UnavailableScreen({ title }: { title: string }): ReactElement {
   return (

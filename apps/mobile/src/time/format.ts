@@ -74,3 +74,8 @@ export function formatTime(instant: Date | string, timeZone: string): string {
 export function formatTimeRange(start: string, end: string): string {
   return `${start}–${end}`;
 }
+
+/** "America/New York" */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replaceAll("_", " ");
+}

@@ -1,9 +1,9 @@
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import type { Assignment } from "@/api/schema";
 import { EmptyState } from "@/components/EmptyState";
 import { formatCount } from "@/components/formatCount";
+import { navigateBackOrReplace } from "@/components/navigateBack";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Screen } from "@/components/Screen";
 import { useAnnouncement } from "@/components/useAnnouncement";
@@ -37,11 +37,6 @@ export function GradingFlow({
   const createOpener = (target: SubmittedEntry | undefined): (() => void) | undefined =>
     target && (() => setStudentId(target.studentId));
 
-  function closeFlow(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace(`/assignments/${assignment.id}`);
-  }
-
   if (!entry) {
     const remaining = entries.find(isUngraded);
     return (
@@ -53,7 +48,10 @@ export function GradingFlow({
           action={
             remaining
               ? { label: "Keep grading", onPress: () => setStudentId(remaining.studentId) }
-              : { label: "Done", onPress: closeFlow }
+              : {
+                  label: "Done",
+                  onPress: () => navigateBackOrReplace(`/assignments/${assignment.id}`),
+                }
           }
         />
       </Screen>

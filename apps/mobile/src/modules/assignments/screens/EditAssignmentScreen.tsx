@@ -9,6 +9,7 @@ import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/confirm";
 import { formatCount } from "@/components/formatCount";
 import { FormScreen } from "@/components/FormScreen";
+import { navigateBackOrReplace } from "@/components/navigateBack";
 import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 import { Text } from "@/components/Text";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
@@ -79,8 +80,7 @@ function EditAssignmentForm({
 
   function closeScreen(): void {
     allowLeave();
-    if (router.canGoBack()) router.back();
-    else router.replace(`/courses/${assignment.courseId}/assignments`);
+    navigateBackOrReplace(`/courses/${assignment.courseId}/assignments`);
   }
 
   const submit = form.handleSubmit(async (values) => {

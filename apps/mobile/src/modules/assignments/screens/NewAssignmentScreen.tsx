@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { FormField } from "@/components/form/FormField";
 import { FormScreen } from "@/components/FormScreen";
+import { navigateBackOrReplace } from "@/components/navigateBack";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
 import { useServices } from "@/device/services";
 import { CoursePickerField } from "@/modules/courses/components/CoursePickerField";
@@ -40,8 +41,7 @@ export function NewAssignmentScreen(): ReactElement {
     });
     if (outcome.status === "rejected") return;
     allowLeave();
-    if (router.canGoBack()) router.back();
-    else router.replace(`/courses/${values.courseId}/assignments`);
+    navigateBackOrReplace(`/courses/${values.courseId}/assignments`);
   });
 
   return (

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { type ReactElement, useCallback, useMemo, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -9,6 +9,7 @@ import { confirmDiscard } from "@/components/confirm";
 import { EmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
+import { navigateBack } from "@/components/navigateBack";
 import { SearchField } from "@/components/SearchField";
 import { StatTiles } from "@/components/Stats";
 import { Text } from "@/components/Text";
@@ -109,8 +110,7 @@ export function SheetEditor({
     clearEdits();
     if (!isFocused.current) return;
     allowLeave();
-    if (router.canGoBack()) router.back();
-    else router.replace("/");
+    navigateBack();
   }
 
   async function switchSheet(openOtherSheet: () => void): Promise<void> {

@@ -14,6 +14,7 @@ import { Text } from "@/components/Text";
 import { AppearanceControl } from "@/modules/appearance/components/AppearanceControl";
 import { usePrepareSignOut } from "@/modules/sync/hooks/usePrepareSignOut";
 import { usePendingWrites } from "@/sync/usePendingWrites";
+import { formatTimeZone } from "@/time/format";
 
 import { ChangePasswordSheet } from "../components/ChangePasswordSheet";
 import { ROLE_LABELS } from "../model/roles";
@@ -55,7 +56,7 @@ export function ProfileScreen(): ReactElement {
         <ListRow
           icon="school"
           title={tenant.name}
-          subtitle={`${tenant.code} · Times are in ${tenant.timeZone.replaceAll("_", " ")}`}
+          subtitle={`${tenant.code} · Times are in ${formatTimeZone(tenant.timeZone)}`}
           onPress={user.role === "admin" ? () => router.push("/settings") : undefined}
         />
       </RowGroup>

@@ -7,7 +7,7 @@ import { useCurrentUser } from "@/api/account";
 import type { ContentItem } from "@/api/schema";
 import { confirmDiscard } from "@/components/confirm";
 import { useOnEdit } from "@/components/form/useOnEdit";
-import { navigateBack } from "@/components/ScreenHeader";
+import { navigateBack } from "@/components/navigateBack";
 import { useServices } from "@/device/services";
 import { useDiscardPhotos } from "@/modules/attachments/hooks/useDiscardPhotos";
 import type { WriteOutcome } from "@/sync/pendingWrite";

@@ -4,8 +4,7 @@ import type { ApiError } from "@/api/ApiError";
 import { useApiQuery } from "@/api/queries";
 import type { HolidayArea, TimeZoneEntry } from "@/api/schema";
 import type { PickerOption } from "@/components/form/pickerOptions";
-
-import { formatTimeZone } from "../model/settingsForm";
+import { formatTimeZone } from "@/time/format";
 
 export type OptionsQuery = UseQueryResult<PickerOption[], ApiError>;
 

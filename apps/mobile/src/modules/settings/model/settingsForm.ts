@@ -23,7 +23,3 @@ export function toSettingsValues({
 }: TenantSettings): SettingsFormValues {
   return { timeZone, country, region, attendanceMinimum: String(attendanceMinimum) };
 }
-
-export function formatTimeZone(name: string): string {
-  return name.replaceAll("_", " ");
-}

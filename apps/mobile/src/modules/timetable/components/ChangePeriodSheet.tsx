@@ -10,6 +10,7 @@ import { FormField, FormTextField } from "@/components/form/FormField";
 import { SelectField } from "@/components/form/SelectField";
 import { Sheet } from "@/components/Sheet";
 import { useCourse } from "@/modules/courses/hooks/courseQueries";
+import { toLinkOptions } from "@/modules/courses/model/courseForm";
 import { formatDate } from "@/time/format";
 
 import { useRooms } from "../hooks/slotQueries";
@@ -81,7 +82,7 @@ export function ChangePeriodSheet({
             {...field}
             label="Faculty member"
             hint="A substitute must be one of the course's faculty."
-            options={faculty.map(({ id, name }) => ({ value: id, label: name }))}
+            options={toLinkOptions(faculty)}
           />
         )}
       </FormField>

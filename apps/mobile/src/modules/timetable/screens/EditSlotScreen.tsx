@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
 import type { Slot } from "@/api/schema";
@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { Callout } from "@/components/Callout";
 import { confirmAction } from "@/components/confirm";
 import { FormScreen } from "@/components/FormScreen";
+import { navigateBackOrReplace } from "@/components/navigateBack";
 import { QueryFallbackScreen } from "@/components/QueryFallbackScreen";
 import { SkeletonCards } from "@/components/Skeleton";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
@@ -48,8 +49,7 @@ function EditSlotForm({ slot }: { slot: Slot }): ReactElement {
 
   function closeScreen(): void {
     allowLeave();
-    if (router.canGoBack()) router.back();
-    else router.replace("/timetable");
+    navigateBackOrReplace("/timetable");
   }
 
   const submit = form.handleSubmit(async (values) => {

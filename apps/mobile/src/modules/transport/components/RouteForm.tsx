@@ -8,7 +8,7 @@ import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/confirm";
 import { FormTextField } from "@/components/form/FormField";
 import { FormScreen } from "@/components/FormScreen";
-import { navigateBack } from "@/components/ScreenHeader";
+import { navigateBack } from "@/components/navigateBack";
 import { useUnsavedChangesGuard } from "@/components/useUnsavedChangesGuard";
 import { useServices } from "@/device/services";
 import { useWrite } from "@/sync/useWrite";

@@ -5,7 +5,7 @@ import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/IconButton";
-import { navigateBack } from "@/components/ScreenHeader";
+import { navigateBack } from "@/components/navigateBack";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useAnnouncement } from "@/components/useAnnouncement";

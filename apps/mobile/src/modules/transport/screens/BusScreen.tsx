@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { DateField } from "@/components/form/DateField";
 import { IconButton } from "@/components/IconButton";
 import { ListScreen } from "@/components/ListScreen";
-import { navigateBack } from "@/components/ScreenHeader";
+import { navigateBack } from "@/components/navigateBack";
 import { matchesSearch } from "@/components/search";
 import { SearchField } from "@/components/SearchField";
 import { SegmentedControl } from "@/components/SegmentedControl";

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
+import { navigateBack } from "@/components/navigateBack";
 import { Screen } from "@/components/Screen";
-import { navigateBack } from "@/components/ScreenHeader";
 import { Column } from "@/components/Stack";
 import { useServices } from "@/device/services";
 
