@@ -6,7 +6,7 @@ import { DEV_DIRECTORY } from "@semestra/dev/scripts/support/paths";
 import { runCommand } from "@semestra/dev/scripts/support/script";
 import sirv from "sirv";
 
-export interface AppServer {
+interface AppServer {
   url: string;
   stop: () => void;
 }

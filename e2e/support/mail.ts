@@ -7,7 +7,7 @@ import { getMailDirectory } from "@semestra/dev/scripts/support/server";
 import { getEnvironment } from "./environment";
 
 /** Returns the messages sent to `recipient`, oldest first, with soft line breaks removed. */
-export async function readMail(recipient: string): Promise<string[]> {
+async function readMail(recipient: string): Promise<string[]> {
   const directory = getMailDirectory(getEnvironment().serverConfig);
   const messages: { text: string; writtenAt: number }[] = [];
   for (const fileName of await readdir(directory)) {

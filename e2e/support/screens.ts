@@ -30,7 +30,7 @@ export interface Screen {
   states?: ScreenState[];
 }
 
-export interface ListedScreen extends Screen {
+interface ListedScreen extends Screen {
   feature: string;
 }
 

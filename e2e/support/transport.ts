@@ -3,7 +3,7 @@ import { getData } from "@semestra/dev/demo/api";
 
 import type { College } from "./college";
 
-export interface Ride {
+interface Ride {
   routeId: string;
   busId: string;
   student: Person;

@@ -15,7 +15,7 @@ import { createInMemoryDatabase } from "./inMemoryDatabase";
 /** Monday 09:30 in Asia/Kolkata, and still Sunday on the device. */
 export const TEST_INSTANT = "2027-01-11T04:00:00Z";
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   set(instant: Date | string): void;
 }
 

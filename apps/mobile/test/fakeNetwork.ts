@@ -1,6 +1,6 @@
 import type { NetworkService } from "@/device/network";
 
-export interface FakeNetwork extends NetworkService {
+interface FakeNetwork extends NetworkService {
   setOnline(isOnline: boolean): void;
 }
 

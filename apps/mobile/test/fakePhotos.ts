@@ -1,7 +1,7 @@
 import type { FileStore } from "@/device/fileStore";
 import type { PhotoPicker } from "@/device/photoPicker";
 
-export interface InMemoryFileStore extends FileStore {
+interface InMemoryFileStore extends FileStore {
   listPaths(): string[];
 }
 

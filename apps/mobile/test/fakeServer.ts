@@ -11,7 +11,7 @@ type Method = "get" | "post" | "put" | "patch" | "delete";
 type Path<M extends Method> = ClientPathsWithMethod<ApiClient, M>;
 type Body<M extends Method, P extends Path<M>> = MethodResponse<ApiClient, M, P>;
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
   url: URL;
   headers: Headers;
   params: Record<string, string>;

@@ -72,7 +72,7 @@ export const admin = createUser({
   email: "priya.desai@riverside.example",
 });
 
-export const hillcrestAdmin = createUser({
+const hillcrestAdmin = createUser({
   id: "00000000-0000-4000-8000-0000000000b4",
   tenantId: hillcrest.id,
   role: "admin",

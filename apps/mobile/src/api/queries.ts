@@ -25,7 +25,7 @@ interface Page<Item> {
 }
 
 /** The paths whose response is `{items, nextCursor}`. */
-export type ListPath = {
+type ListPath = {
   [Path in GetPath]: GetResponse<Path> extends Page<unknown> ? Path : never;
 }[GetPath];
 export type ListItem<Path extends ListPath> =

@@ -7,7 +7,7 @@ import type { Action } from "./Button";
 import { ListRow } from "./ListRow";
 import { Sheet } from "./Sheet";
 
-export interface SheetAction extends Required<Action> {
+interface SheetAction extends Required<Action> {
   description?: string;
   destructive?: boolean;
 }

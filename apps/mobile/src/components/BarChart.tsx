@@ -9,7 +9,7 @@ import { radii, spacing } from "@/theme/tokens";
 import { toPercent } from "./percent";
 import { Text } from "./Text";
 
-export interface Bar {
+interface Bar {
   key: string;
   /** Omitted where the bars are too narrow for text. */
   label?: string;

@@ -14,7 +14,7 @@ import { SelectionIndicator, useItemLayouts } from "./SelectionIndicator";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export interface Tab {
+interface Tab {
   key: string;
   label: string;
   icon: IconName;

@@ -24,7 +24,6 @@ interface ListRowProps {
   /** Full-width content under the title. */
   children?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   showChevron?: boolean;
   destructive?: boolean;
   disabled?: boolean;
@@ -42,7 +41,6 @@ export function ListRow({
   action,
   children,
   onPress,
-  onLongPress,
   showChevron = Boolean(onPress) && !trailing && !value && !action,
   destructive,
   disabled,
@@ -78,13 +76,12 @@ export function ListRow({
 
   return (
     <Row gap="none">
-      {onPress || onLongPress ? (
+      {onPress ? (
         <Touchable
           role="button"
           aria-label={accessibilityLabel}
           disabled={disabled}
-          onPress={() => onPress?.()}
-          onLongPress={onLongPress}
+          onPress={() => onPress()}
           style={contentStyle}
         >
           {content}

@@ -9,7 +9,7 @@ import { Row } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string | number;
   tone?: Tone;

@@ -8,7 +8,6 @@ export interface QueryState<Data = unknown> {
   fetchStatus: FetchStatus;
   refetch: () => Promise<unknown>;
   hasNextPage?: boolean;
-  isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => Promise<unknown>;
 }

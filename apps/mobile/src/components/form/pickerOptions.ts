@@ -8,7 +8,7 @@ export interface PickerOption {
 }
 
 /** Replaces local filtering with a search on the server. */
-export interface RemoteSearch {
+interface RemoteSearch {
   query: QueryState;
   /** Receives the debounced search text. */
   onSearchChange: (search: string) => void;

@@ -7,13 +7,13 @@ const CATCH_UP_PAGE_SIZE = 50;
 const MAX_SEEN_ID_COUNT = 200;
 
 /** The state that the running app and the background task share. */
-export interface Registration {
+interface Registration {
   token: string;
   /** The notices already delivered, latest first. Null until the first catch-up. */
   seenIds: string[] | null;
 }
 
-export interface RegistrationStore {
+interface RegistrationStore {
   read(): Registration | null;
   write(registration: Registration): void;
   remove(): void;

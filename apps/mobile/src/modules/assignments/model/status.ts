@@ -4,7 +4,7 @@ export const STUDENT_STATUSES = ["open", "submitted", "graded", "overdue"] as co
 export type StudentStatus = (typeof STUDENT_STATUSES)[number];
 
 const STAFF_GROUPS = ["To grade", "Open", "Past due"] as const;
-export type StaffGroup = (typeof STAFF_GROUPS)[number];
+type StaffGroup = (typeof STAFF_GROUPS)[number];
 
 export function isPastDue(dueAt: string, now: Date): boolean {
   return now.getTime() > Date.parse(dueAt);

@@ -2,7 +2,7 @@ import { buildEditableSheet } from "../model/editableSheets";
 import type { SheetKey } from "../model/sheetKey";
 import { useEditableAttendance, useQueuedSheet } from "./sheetQueries";
 
-export interface PeriodAttendance {
+interface PeriodAttendance {
   state: "unmarked" | "marked" | "waiting" | "failed";
   /** Present or late. */
   attendedCount: number;

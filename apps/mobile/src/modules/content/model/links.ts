@@ -2,7 +2,7 @@ import { find } from "linkifyjs";
 
 const ALLOWED_SCHEME = /^(https?|mailto):/i;
 
-export interface TextSegment {
+interface TextSegment {
   /** The index of the segment's first character in the whole text. */
   start: number;
   text: string;

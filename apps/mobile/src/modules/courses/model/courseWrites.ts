@@ -7,7 +7,7 @@ import { defineWrite, UNSAVED_VERSION, type Write, type WriteField } from "@/syn
 import { toCourseValues, type CourseValues } from "./courseForm";
 
 /** The records that the ids of `CourseValues` refer to. */
-export interface CourseReferences {
+interface CourseReferences {
   term: Term | undefined;
   faculty: CourseLink[];
   sections: CourseLink[];

@@ -3,7 +3,7 @@ import type { Href } from "expo-router";
 import type { RecordCounts } from "@/api/schema";
 import type { IconName } from "@/components/Icon";
 
-export interface SetupStep {
+interface SetupStep {
   title: string;
   description: string;
   icon: IconName;

@@ -1,7 +1,7 @@
 import type { User } from "@/api/schema";
 import type { IconName } from "@/components/Icon";
 
-export interface TabDefinition {
+interface TabDefinition {
   /** The route's file name in `app/(tabs)`. */
   key: string;
   label: string;

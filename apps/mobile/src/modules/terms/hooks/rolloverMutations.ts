@@ -5,7 +5,7 @@ import type { ApiError } from "@/api/ApiError";
 import { getData } from "@/api/client";
 import type { RolloverRequest, RolloverSummary } from "@/api/schema";
 
-export type RolloverMutation = UseMutationResult<RolloverSummary, ApiError, RolloverRequest>;
+type RolloverMutation = UseMutationResult<RolloverSummary, ApiError, RolloverRequest>;
 
 export function useRolloverPreview(): RolloverMutation {
   const api = useApi();

@@ -12,7 +12,7 @@ import { useToday } from "@/time/hooks";
 import { applyPendingWrites, type SyncedPeriod } from "../model/pendingPeriods";
 import type { TimetableScope } from "../model/scope";
 
-export type PeriodsQuery = UseQueryResult<SyncedPeriod[], ApiError>;
+type PeriodsQuery = UseQueryResult<SyncedPeriod[], ApiError>;
 
 const OWN_SCOPE: TimetableScope = {};
 

@@ -8,7 +8,7 @@ import type { LocalDateTime } from "@/time/zone";
 
 const MIN_GAP_MINUTES = 45;
 
-export interface ChangeDescription {
+interface ChangeDescription {
   label: string;
   tone: Tone;
   /** One sentence for each way in which the class differs from its slot. */

@@ -6,7 +6,7 @@ const FRIDAY = 5;
 const DEFAULT_FIRST_HOUR = 9;
 const DEFAULT_END_HOUR = 16;
 
-export interface PositionedPeriod<Item> {
+interface PositionedPeriod<Item> {
   period: Item;
   columnIndex: number;
   columnCount: number;

@@ -6,7 +6,7 @@ import { toInstant, type LocalDateTime } from "@/time/zone";
 
 import { formatBusName } from "./routeLabels";
 
-export type BusFields = Pick<Bus, "number" | "routeId" | "routeName">;
+type BusFields = Pick<Bus, "number" | "routeId" | "routeName">;
 
 const BUS_QUERY_KEYS = [["/routes"], ["/routes/{id}"], ["/buses/{id}"], ["/buses/{id}/riders"]];
 

@@ -76,7 +76,7 @@ export function buildDeleteRouteWrite(route: Route): Write<"delete", "/routes/{i
   });
 }
 
-export interface RiderChoice {
+interface RiderChoice {
   students: PickerOption[];
   sections: PickerOption[];
 }

@@ -9,7 +9,7 @@ import { useSyncedList } from "@/sync/usePendingWrites";
 
 import { matchesFilter, type UserFilter } from "../model/userFilter";
 
-export function useUsers(filter: UserFilter): UseInfiniteQueryResult<User[], ApiError> {
+function useUsers(filter: UserFilter): UseInfiniteQueryResult<User[], ApiError> {
   const search = filter.search?.trim() || undefined;
   return useApiInfiniteQuery(
     "/users",

@@ -17,7 +17,7 @@ export function matchesFilter(user: User, filter: UserFilter): boolean {
   );
 }
 
-export type AccountStatus = "any" | "active" | "invited" | "disabled";
+type AccountStatus = "any" | "active" | "invited" | "disabled";
 
 export const STATUS_LABELS: Record<AccountStatus, string> = {
   any: "Any",
