@@ -6,7 +6,7 @@ import { makeStyles } from "@/theme/makeStyles";
 import { motion, radii, spacing } from "@/theme/tokens";
 
 import { Button } from "./Button";
-import { type ConfirmOptions, settleConfirmation } from "./confirm";
+import { type ConfirmationOptions, settleConfirmation } from "./confirm";
 import { IconBox } from "./IconBox";
 import { Column } from "./Stack";
 import { Text } from "./Text";
@@ -21,7 +21,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = "Cancel",
   destructive,
-}: ConfirmOptions): ReactElement {
+}: ConfirmationOptions): ReactElement {
   const styles = useStyles();
   useBackHandler(cancel);
   useAnnouncement(`${title} ${message}`);

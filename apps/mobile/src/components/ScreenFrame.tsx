@@ -8,9 +8,9 @@ import { makeStyles } from "@/theme/makeStyles";
 import { useTheme } from "@/theme/ThemeProvider";
 import { sizes, spacing } from "@/theme/tokens";
 
-import { useTabBarHeight } from "./FloatingTabBar";
 import { ScreenBanner } from "./ScreenBanner";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { useTabBarHeight } from "./TabBar";
 
 export interface ScreenChromeProps extends ScreenHeaderProps {
   /** Fixed under the header. */

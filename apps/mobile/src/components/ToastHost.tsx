@@ -5,9 +5,9 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 import { useServices } from "@/device/services";
 import { spacing } from "@/theme/tokens";
 
-import { useTabBarHeight } from "./FloatingTabBar";
 import type { IconName } from "./Icon";
 import { Pill } from "./Pill";
+import { useTabBarHeight } from "./TabBar";
 import type { ToastKind } from "./toast";
 import { useAnnouncement } from "./useAnnouncement";
 import { useKeyboardHeight } from "./useKeyboardHeight";

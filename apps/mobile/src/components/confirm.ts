@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-export interface ConfirmOptions {
+export interface ConfirmationOptions {
   title: string;
   message: string;
   confirmLabel: string;
@@ -8,11 +8,11 @@ export interface ConfirmOptions {
   destructive?: boolean;
 }
 
-interface ConfirmRequest extends ConfirmOptions {
+interface PendingConfirmation extends ConfirmationOptions {
   resolve: (isConfirmed: boolean) => void;
 }
 
-export const useConfirmStore = create<{ request: ConfirmRequest | null }>(() => ({
+export const useConfirmStore = create<{ request: PendingConfirmation | null }>(() => ({
   request: null,
 }));
 
@@ -23,7 +23,7 @@ export function settleConfirmation(isConfirmed: boolean): void {
 }
 
 /** Opens the confirmation dialog. Resolves to false if it is cancelled or replaced by another. */
-export function confirmAction(options: ConfirmOptions): Promise<boolean> {
+export function confirmAction(options: ConfirmationOptions): Promise<boolean> {
   settleConfirmation(false);
   return new Promise((resolve) => useConfirmStore.setState({ request: { ...options, resolve } }));
 }

@@ -3,11 +3,11 @@ import { useState, type ComponentProps, type ReactElement } from "react";
 
 import { useCurrentUser } from "@/api/account";
 import type { User } from "@/api/schema";
-import { FloatingTabBar } from "@/components/FloatingTabBar";
+import { TabBar } from "@/components/TabBar";
 
 import { CreateSheet } from "./CreateSheet";
 
-type TabBarProps = ComponentProps<typeof FloatingTabBar>;
+type TabBarProps = ComponentProps<typeof TabBar>;
 
 /** The tab bar, with the main action of the user's role as its round button. */
 export function RoleTabBar(props: Omit<TabBarProps, "action">): ReactElement {
@@ -26,7 +26,7 @@ export function RoleTabBar(props: Omit<TabBarProps, "action">): ReactElement {
 
   return (
     <>
-      <FloatingTabBar {...props} action={actionsByRole[role]} />
+      <TabBar {...props} action={actionsByRole[role]} />
       <CreateSheet visible={isCreateSheetVisible} onClose={() => setIsCreateSheetVisible(false)} />
     </>
   );

@@ -27,8 +27,8 @@ import { DayAgenda } from "./DayAgenda";
 import { PeriodSheets } from "./PeriodSheets";
 import { SwipeArea } from "./SwipeArea";
 import { TodayButton } from "./TodayButton";
-import { HOUR_LABEL_WIDTH, WeekGrid } from "./WeekGrid";
 import { WeekNavigation } from "./WeekNavigation";
+import { HOUR_LABEL_WIDTH, WeekView } from "./WeekView";
 
 const VIEW_OPTIONS = [
   { value: "day", label: "Day" },
@@ -83,7 +83,7 @@ export function Timetable({ scope, scopePicker }: TimetableProps): ReactElement 
         onOpenPeriod={setOpenPeriod}
       />
     ) : (
-      <WeekGrid
+      <WeekView
         dates={gridDates}
         periods={periods}
         holidays={holidays}

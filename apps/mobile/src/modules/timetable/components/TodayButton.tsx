@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
-import { useTabBarHeight } from "@/components/FloatingTabBar";
+import { useTabBarHeight } from "@/components/TabBar";
 import { spacing } from "@/theme/tokens";
 
 /** Floats above the tab bar. */

@@ -21,7 +21,7 @@ interface Tab {
   activeIcon: IconName;
 }
 
-interface FloatingTabBarProps {
+interface TabBarProps {
   tabs: readonly Tab[];
   activeKey: string;
   onSelect: (key: string) => void;
@@ -33,12 +33,7 @@ export function useTabBarHeight(): number {
   return Math.max(useSafeAreaInsets().bottom, spacing.md) + sizes.tabBar;
 }
 
-export function FloatingTabBar({
-  tabs,
-  activeKey,
-  onSelect,
-  action,
-}: FloatingTabBarProps): ReactElement {
+export function TabBar({ tabs, activeKey, onSelect, action }: TabBarProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { haptics } = useServices();

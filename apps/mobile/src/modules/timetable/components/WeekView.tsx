@@ -21,7 +21,7 @@ export const HOUR_LABEL_WIDTH = 38;
 const HOUR_HEIGHT = 68;
 const MAX_FONT_SCALE = 1.4;
 
-interface WeekGridProps {
+interface WeekViewProps {
   dates: string[];
   periods: SyncedPeriod[];
   holidays: Map<string, Holiday[]>;
@@ -29,13 +29,13 @@ interface WeekGridProps {
   onOpenDate: (date: string) => void;
 }
 
-export function WeekGrid({
+export function WeekView({
   dates,
   periods,
   holidays,
   onOpenPeriod,
   onOpenDate,
-}: WeekGridProps): ReactElement {
+}: WeekViewProps): ReactElement {
   const styles = useStyles();
   const now = useNow();
   const hourHeight = HOUR_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
