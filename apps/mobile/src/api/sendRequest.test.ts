@@ -57,7 +57,10 @@ test("a truncated JSON body is a network failure", async () => {
     headers: { "Content-Type": "application/json" },
   });
 
-  await expect(receive(response)).rejects.toMatchObject({ kind: "network", isRetryable: true });
+  await expect(receiveResponse(response)).rejects.toMatchObject({
+    kind: "network",
+    isRetryable: true,
+  });
 });
 
 test("a file shorter than its Content-Length is a network failure", async () => {
@@ -65,14 +68,14 @@ test("a file shorter than its Content-Length is a network failure", async () => 
     headers: { "Content-Type": "image/jpeg", "Content-Length": "4" },
   });
 
-  await expect(receive(response)).rejects.toMatchObject({ kind: "network" });
+  await expect(receiveResponse(response)).rejects.toMatchObject({ kind: "network" });
 });
 
 test("a complete file keeps its bytes", async () => {
   const bytes = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
   const headers = { "Content-Type": "image/jpeg", "Content-Length": "4" };
 
-  const response = await receive(new Response(bytes, { headers }));
+  const response = await receiveResponse(new Response(bytes, { headers }));
 
   expect(new Uint8Array(await response.arrayBuffer())).toEqual(bytes);
 });
