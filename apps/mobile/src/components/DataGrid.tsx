@@ -13,7 +13,7 @@ import { radii, sizes, spacing } from "@/theme/tokens";
 import { Text } from "./Text";
 import { useRefreshControl } from "./useRefreshControl";
 
-const PINNED_COLUMN_WIDTH = 132;
+const PINNED_COLUMN_WIDTH = 120;
 
 interface DataGridProps<Item> {
   items: readonly Item[];

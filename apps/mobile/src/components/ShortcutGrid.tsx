@@ -14,7 +14,8 @@ export function ShortcutGrid({
 }: {
   shortcuts: readonly Required<Action>[];
 }): ReactElement {
-  const width = useWindowDimensions().fontScale > 1.3 ? "50%" : "25%";
+  const maxColumnCount = useWindowDimensions().fontScale > 1.3 ? 2 : 4;
+  const width = `${100 / Math.min(shortcuts.length, maxColumnCount)}%` as const;
   return (
     <Card padded={false} style={styles.grid}>
       {shortcuts.map(({ label, icon, onPress }) => (

@@ -8,7 +8,7 @@ fn list_report_paths(query: &str) -> Vec<String> {
     REPORTS.into_iter().flat_map(build_paths).collect()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn admin_opens_every_report_of_an_unused_course(pool: PgPool) {
     let (college, class) = create_class(pool).await;
 
@@ -17,7 +17,7 @@ async fn admin_opens_every_report_of_an_unused_course(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_is_refused(pool: PgPool) {
     let (_, class) = create_class(pool).await;
 
@@ -26,7 +26,7 @@ async fn student_is_refused(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_are_refused_another_course(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     let other_class = college.create_class("CS302").await;
@@ -36,7 +36,7 @@ async fn faculty_are_refused_another_course(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn faculty_see_only_their_own_courses(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     let other_class = college.create_class("CS302").await;
@@ -48,7 +48,7 @@ async fn faculty_see_only_their_own_courses(pool: PgPool) {
     assert_eq!(select_fields(&report["courses"], &["code"]), json!([["CS301"]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn ids_of_another_tenant_are_not_found(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     let term_id = move_to_past_term(&college, &class).await;
@@ -64,7 +64,7 @@ async fn ids_of_another_tenant_are_not_found(pool: PgPool) {
     }
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn reversed_dates_are_refused(pool: PgPool) {
     let college = College::new(pool).await;
 

@@ -3,7 +3,7 @@ use super::*;
 const THREE_DAYS: [(&str, &str); 3] =
     [("2027-01-04", "present"), ("2027-01-05", "late"), ("2027-01-06", "absent")];
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn overview_groups_by_section_and_course(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &THREE_DAYS).await;
@@ -21,7 +21,7 @@ async fn overview_groups_by_section_and_course(pool: PgPool) {
     assert_eq!(select_fields(&report["sections"], &["name", "sheetCount"]), expected_sections);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn date_filter_includes_both_bounds(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &THREE_DAYS).await;
@@ -32,7 +32,7 @@ async fn date_filter_includes_both_bounds(pool: PgPool) {
     assert_eq!(select_fields(&report["trend"], &["startsOn", "percentage"]), expected_trend);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn trend_over_more_than_two_weeks_is_weekly(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &[("2026-12-16", "present")]).await;
@@ -45,7 +45,7 @@ async fn trend_over_more_than_two_weeks_is_weekly(pool: PgPool) {
     assert_eq!(select_fields(&report["trend"], &["startsOn", "totalCount"]), expected_trend);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn past_term_is_reported_only_when_chosen(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &[("2026-12-01", "present")]).await;
@@ -60,7 +60,7 @@ async fn past_term_is_reported_only_when_chosen(pool: PgPool) {
     );
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_exactly_at_the_minimum_has_no_shortage(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &THREE_DAYS).await;
@@ -69,7 +69,7 @@ async fn student_exactly_at_the_minimum_has_no_shortage(pool: PgPool) {
     assert_eq!(get_report(&college.admin, "shortage").await["items"], json!([]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn shortage_counts_only_the_chosen_dates(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &THREE_DAYS).await;
@@ -88,7 +88,7 @@ async fn create_two_shortages(pool: PgPool) -> (College, Class) {
     (college, class)
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn shortage_counts_equal_those_of_the_home(pool: PgPool) {
     let (college, _) = create_two_shortages(pool).await;
 
@@ -98,7 +98,7 @@ async fn shortage_counts_equal_those_of_the_home(pool: PgPool) {
     assert_eq!(counts, college.admin.get("/home").await.get_body()["shortage"]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn shortage_is_paged_from_the_lowest_percentage(pool: PgPool) {
     let (college, _) = create_two_shortages(pool).await;
 
@@ -113,7 +113,7 @@ async fn shortage_is_paged_from_the_lowest_percentage(pool: PgPool) {
     );
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn shortage_is_filtered_by_section(pool: PgPool) {
     let (college, class) = create_two_shortages(pool).await;
 
@@ -122,7 +122,7 @@ async fn shortage_is_filtered_by_section(pool: PgPool) {
     assert_eq!(select_fields(&report["items"], &["courseCode"]), json!([["CS301"]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn register_has_no_status_where_a_student_has_no_record(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &THREE_DAYS).await;
@@ -137,7 +137,7 @@ async fn register_has_no_status_where_a_student_has_no_record(pool: PgPool) {
     assert_eq!(select_fields(&register["students"], &["name", "statuses"]), expected_rows);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn register_of_a_lab_batch_includes_records_saved_under_the_lecture(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     let batch_id = college.create_section("Lab 1").await;
@@ -150,7 +150,7 @@ async fn register_of_a_lab_batch_includes_records_saved_under_the_lecture(pool: 
     assert_eq!(select_fields(&register["students"], &["name", "totalCount"]), json!([["Asha Rao", 3]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn register_requires_a_course(pool: PgPool) {
     let college = College::new(pool).await;
 

@@ -16,7 +16,7 @@ async fn download_rows(user: &TestUser, path: &str) -> Vec<Vec<Data>> {
     range.rows().map(<[Data]>::to_vec).collect()
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn student_name_stays_text(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     let names = ["<r>a&b</r>", "=1+1", "007", "_x0041_"];
@@ -37,7 +37,7 @@ async fn student_name_stays_text(pool: PgPool) {
     assert!(workbook.worksheet_formula("Below the minimum").unwrap().is_empty());
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn register_has_a_date_column_for_each_class(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &[("2027-01-04", "late"), ("2027-01-05", "absent")]).await;
@@ -50,7 +50,7 @@ async fn register_has_a_date_column_for_each_class(pool: PgPool) {
     assert_eq!(rows[1][4..], [Data::Float(50.0), Data::String("L".into()), Data::String("A".into())]);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marks_table_holds_marks_as_numbers(pool: PgPool) {
     let (_, class) = create_class(pool).await;
     grade_submission(&class, 7.5).await;

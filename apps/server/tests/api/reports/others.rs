@@ -2,7 +2,7 @@
 
 use super::*;
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn boardings_count_a_student_once_per_route(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     let route = json!({"name": "North Loop", "stops": [{"name": "Gate", "order": 1}]});
@@ -25,14 +25,14 @@ async fn boardings_count_a_student_once_per_route(pool: PgPool) {
     );
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn boardings_are_refused_to_faculty(pool: PgPool) {
     let (_, class) = create_class(pool).await;
 
     class.faculty.get("/reports/boardings").await.assert_problem(403, "forbidden");
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marks_average_covers_only_graded_work(pool: PgPool) {
     let (_, class) = create_class(pool).await;
     grade_submission(&class, 7.5).await;
@@ -44,7 +44,7 @@ async fn marks_average_covers_only_graded_work(pool: PgPool) {
     assert_eq!(select_fields(&report["items"], &fields), json!([[2, 2, 1, 75.0]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn history_lists_changes_latest_first_with_their_actors(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     mark_dates(&college, &class, &[("2027-01-04", "absent"), ("2027-01-04", "late")]).await;
@@ -60,7 +60,7 @@ async fn history_lists_changes_latest_first_with_their_actors(pool: PgPool) {
     assert_eq!(select_fields(&history["items"], &fields), expected_changes);
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn history_is_filtered_by_record(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     grade_submission(&class, 7.5).await;
@@ -73,7 +73,7 @@ async fn history_is_filtered_by_record(pool: PgPool) {
     assert_eq!(select_fields(&history["items"], &["newValue"]), json!([["late"]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn history_dates_are_in_the_tenants_time_zone(pool: PgPool) {
     let (college, class) = create_class(pool).await;
     college.app.clock.set_time("2027-01-12T00:10:00+05:30");

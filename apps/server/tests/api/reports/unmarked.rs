@@ -16,7 +16,7 @@ async fn list_unmarked_dates(college: &College, query: &str) -> Value {
     select_fields(&get_report(&college.admin, &format!("unmarked?{query}")).await["items"], &["date"])
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn marked_class_is_left_out(pool: PgPool) {
     let (college, class, _) = create_scheduled_class(pool).await;
 
@@ -25,7 +25,7 @@ async fn marked_class_is_left_out(pool: PgPool) {
     assert_eq!(list_unmarked_dates(&college, "").await, json!([["2027-01-11"]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn class_in_progress_is_left_out(pool: PgPool) {
     let (college, _, _) = create_scheduled_class(pool).await;
 
@@ -34,7 +34,7 @@ async fn class_in_progress_is_left_out(pool: PgPool) {
     assert_eq!(list_unmarked_dates(&college, "").await, json!([["2027-01-11"]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn class_during_a_closure_is_left_out(pool: PgPool) {
     let (college, _, _) = create_scheduled_class(pool).await;
 
@@ -44,7 +44,7 @@ async fn class_during_a_closure_is_left_out(pool: PgPool) {
     assert_eq!(list_unmarked_dates(&college, "").await, json!([["2027-01-18"]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn cancelled_class_is_left_out(pool: PgPool) {
     let (college, _, slot_id) = create_scheduled_class(pool).await;
 
@@ -54,14 +54,14 @@ async fn cancelled_class_is_left_out(pool: PgPool) {
     assert_eq!(list_unmarked_dates(&college, "").await, json!([["2027-01-11"]]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn future_dates_have_no_unmarked_classes(pool: PgPool) {
     let (college, _, _) = create_scheduled_class(pool).await;
 
     assert_eq!(list_unmarked_dates(&college, "from=2027-02-01").await, json!([]));
 }
 
-#[sqlx::test]
+#[sqlx::test(migrator = "crate::MIGRATOR")]
 async fn count_for_the_past_seven_days_equals_that_of_the_home(pool: PgPool) {
     let (college, _, _) = create_scheduled_class(pool).await;
 

@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
+import { ExportButton } from "@/modules/reports/components/ExportButton";
 
 import { useMarksTable } from "../hooks/marksQueries";
 import { searchRows } from "../model/marksTable";
@@ -34,7 +35,23 @@ export function StaffMarks({ courseId }: { courseId: string }): ReactElement {
   }
 
   return (
-    <Screen title="Marks" eyebrow={query.data?.courseTitle} scrollable={false}>
+    <Screen
+      title="Marks"
+      eyebrow={query.data?.courseTitle}
+      scrollable={false}
+      actions={
+        <ExportButton
+          title={`Marks ${query.data?.courseCode}`}
+          disabled={!query.data?.assignments.length}
+          download={(api) =>
+            api.GET("/courses/{id}/marks/export", {
+              params: { path: { id: courseId } },
+              parseAs: "arrayBuffer",
+            })
+          }
+        />
+      }
+    >
       <QueryView
         query={query}
         isEmpty={(table) => table.assignments.length === 0}

@@ -71,5 +71,5 @@ export function FilterBar({ hasCourseFilter = true, ...state }: FilterBarProps):
 const styles = StyleSheet.create({
   // Extends over the screen's gutter, so that chips scroll to the edge.
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.xs + spacing.xxs, paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.xs, paddingHorizontal: spacing.lg },
 });

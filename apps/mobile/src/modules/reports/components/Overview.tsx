@@ -77,13 +77,13 @@ export function Overview({ variant }: { variant: "tab" | "stack" }): ReactElemen
             <StatTiles
               stats={[
                 {
-                  label: `Students below ${minimum}%`,
+                  label: `${shortageCount === 1 ? "Student" : "Students"} below ${minimum}%`,
                   value: shortageCount ?? "—",
                   tone: shortageCount ? "warning" : "neutral",
                   onPress: () => router.push(getReportHref("shortage", filter)),
                 },
                 {
-                  label: "Classes not marked",
+                  label: `${unmarkedCount === 1 ? "Class" : "Classes"} not marked`,
                   value: unmarkedCount ?? "—",
                   tone: unmarkedCount ? "danger" : "neutral",
                   onPress: () => router.push(getReportHref("unmarked", filter)),

@@ -35,7 +35,7 @@ export function TrendCard({
       <Row justify="space-between">
         <Text variant="section">{TITLES[trendUnit]}</Text>
         <Text variant="caption" color="secondary">
-          Line at {minimum}%
+          Minimum {minimum}%
         </Text>
       </Row>
       <Column gap="xs">

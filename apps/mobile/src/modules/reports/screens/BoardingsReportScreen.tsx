@@ -20,7 +20,7 @@ function BoardingTotalsRow({ row }: { row: BoardingTotals }): ReactElement {
       title={row.busId ? `Bus ${row.busNumber}` : "Whole route"}
       subtitle={joinDetails(
         formatCount(row.studentCount, "student"),
-        row.manualCount > 0 && `${row.manualCount.toLocaleString("en")} added by hand`,
+        row.manualCount > 0 && `${row.manualCount.toLocaleString("en")} by hand`,
         row.isDeleted && "Deleted",
       )}
       value={row.boardingCount.toLocaleString("en")}

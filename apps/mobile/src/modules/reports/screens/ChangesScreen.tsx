@@ -45,7 +45,7 @@ export function ChangesScreen(): ReactElement {
             onPress={recordId ? undefined : () => router.push(recordHref)}
           >
             <Text variant="caption" color="secondary">
-              {joinDetails(change.actorName, formatInstant(change.changedAt, now))}
+              {joinDetails(`By ${change.actorName}`, formatInstant(change.changedAt, now))}
             </Text>
           </ListRow>
         );
