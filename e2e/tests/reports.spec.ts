@@ -4,6 +4,7 @@ import type { Page } from "@playwright/test";
 import { getData } from "@semestra/dev/demo/api";
 
 import type { College } from "../support/college";
+import { getButton, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { signIn } from "../support/signIn";
 
@@ -27,10 +28,6 @@ async function createMarkedClass(college: College) {
   return created;
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).last();
-}
-
 async function openReports(page: Page, college: College) {
   await signIn(page, college.admin);
   await page.getByRole("tab", { name: "Reports" }).click();
@@ -43,14 +40,14 @@ test("an admin drills down from a section to a student, and finds a correction i
   await createMarkedClass(college);
   await openReports(page, college);
 
-  await getButton(page, /^CSE 3A, 50.0%/).click();
-  await getButton(page, /^Operating Systems, 50.0%/).click();
-  await getButton(page, /^Asha Rao/).click();
-  await getButton(page, /Absent$/).click();
+  await tapButton(page, /^CSE 3A, 50.0%/);
+  await tapButton(page, /^Operating Systems, 50.0%/);
+  await tapButton(page, /^Asha Rao/);
+  await tapButton(page, /Absent$/);
   await page.getByRole("radio", { name: "Asha Rao, Late" }).click();
-  await getButton(page, /^Save$/).click();
+  await tapButton(page, "Save");
   await expect(page.getByText("2 of 2 classes")).toBeVisible();
-  await getButton(page, "Change history").click();
+  await tapButton(page, "Change history");
 
   await expect(getButton(page, /Absent to Late/)).toContainText(college.admin.name);
 });
@@ -58,11 +55,11 @@ test("an admin drills down from a section to a student, and finds a correction i
 test("an admin exports the students below the minimum", async ({ page, college }) => {
   await createMarkedClass(college);
   await openReports(page, college);
-  await getButton(page, /Student below 75%/).click();
+  await tapButton(page, /Student below 75%/);
   await expect(getButton(page, /^Asha Rao, 50.0%/)).toBeVisible();
 
   const downloadEvent = page.waitForEvent("download");
-  await getButton(page, "Export as a spreadsheet").click();
+  await tapButton(page, "Export as a spreadsheet");
   const download = await downloadEvent;
 
   expect(download.suggestedFilename()).toBe(`Attendance shortage ${college.getDate()}.xlsx`);
@@ -74,8 +71,8 @@ test("a faculty member chooses a course for the register", async ({ page, colleg
   await signIn(page, faculty);
   await page.goto("/reports/overview");
 
-  await getButton(page, "Register").click();
-  await getButton(page, "Choose a course").click();
+  await tapButton(page, "Register");
+  await tapButton(page, "Choose a course");
   await page.getByRole("radio", { name: /Operating Systems/ }).click();
 
   await expect(page.getByRole("img", { name: /^Asha Rao, .*, Absent$/ })).toBeVisible();

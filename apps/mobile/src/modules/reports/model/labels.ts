@@ -1,11 +1,8 @@
 import type { RecordChange, ReportTotals, TrendUnit } from "@/api/schema";
 import { formatCount } from "@/components/formatCount";
+import { joinDetails } from "@/components/joinText";
 import { STATUS_LABELS, STATUSES } from "@/modules/attendance/model/status";
 import { formatDate, formatDateRange, formatMonth } from "@/time/format";
-
-export function joinDetails(...details: (string | null | false)[]): string {
-  return details.filter(Boolean).join(" · ");
-}
 
 export function describeReportTotals({ attendedCount, totalCount }: ReportTotals): string {
   return `${attendedCount.toLocaleString("en")} of ${totalCount.toLocaleString("en")} attended`;

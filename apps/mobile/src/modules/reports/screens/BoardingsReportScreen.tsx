@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import type { BoardingTotals } from "@/api/schema";
 import { EmptyState } from "@/components/EmptyState";
 import { formatCount } from "@/components/formatCount";
+import { joinDetails } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 
 import { ReportList } from "../components/ReportList";
 import { useReport } from "../hooks/reportQueries";
 import { useReportFilter } from "../hooks/useReportFilter";
-import { joinDetails } from "../model/labels";
 
 function BoardingTotalsRow({ row }: { row: BoardingTotals }): ReactElement {
   const href = row.busId ? (`/buses/${row.busId}` as const) : (`/routes/${row.routeId}` as const);

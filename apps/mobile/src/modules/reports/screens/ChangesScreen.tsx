@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { Badge } from "@/components/Badge";
 import { EmptyState } from "@/components/EmptyState";
+import { joinDetails } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { formatInstant } from "@/time/format";
@@ -11,7 +12,7 @@ import { useNow } from "@/time/hooks";
 import { ReportList } from "../components/ReportList";
 import { usePagedReport } from "../hooks/reportQueries";
 import { useReportFilter } from "../hooks/useReportFilter";
-import { describeChange, describeChangedRecord, joinDetails } from "../model/labels";
+import { describeChange, describeChangedRecord } from "../model/labels";
 
 export function ChangesScreen(): ReactElement {
   const { studentId, recordId } = useLocalSearchParams<{ studentId?: string; recordId?: string }>();

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { formatCount } from "@/components/formatCount";
+import { joinDetails } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
@@ -11,7 +12,6 @@ import { formatPercentage } from "@/modules/attendance/model/percentage";
 import { ReportList } from "../components/ReportList";
 import { useReport } from "../hooks/reportQueries";
 import { useReportFilter } from "../hooks/useReportFilter";
-import { joinDetails } from "../model/labels";
 
 export function MarksReportScreen(): ReactElement {
   const state = useReportFilter();

@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { useCurrentTenant } from "@/api/account";
 import { EmptyState } from "@/components/EmptyState";
 import { formatCount } from "@/components/formatCount";
+import { joinDetails } from "@/components/joinText";
 import { AttendanceBarRow } from "@/modules/attendance/components/AttendanceBarRow";
 
 import { ReportList } from "../components/ReportList";
 import { usePagedReport, useReportCounts } from "../hooks/reportQueries";
 import { useReportFilter } from "../hooks/useReportFilter";
-import { joinDetails } from "../model/labels";
 
 export function ShortageScreen(): ReactElement {
   const state = useReportFilter();

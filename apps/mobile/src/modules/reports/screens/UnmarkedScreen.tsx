@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { formatCount } from "@/components/formatCount";
+import { joinDetails } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { getSheetHref } from "@/modules/attendance/model/sheetKey";
@@ -12,7 +13,6 @@ import { useToday } from "@/time/hooks";
 import { ReportList } from "../components/ReportList";
 import { usePagedReport, useReportCounts } from "../hooks/reportQueries";
 import { useReportFilter } from "../hooks/useReportFilter";
-import { joinDetails } from "../model/labels";
 
 export function UnmarkedScreen(): ReactElement {
   const state = useReportFilter();

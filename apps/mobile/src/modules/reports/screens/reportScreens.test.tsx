@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin, faculty } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -25,10 +26,6 @@ function createServer() {
   });
   server.respond("get", "/reports/unmarked", { classCount: 0, items: [], nextCursor: null });
   return server;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("a section in the overview opens its courses", async () => {
