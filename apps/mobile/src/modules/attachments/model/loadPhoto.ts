@@ -24,6 +24,8 @@ export async function loadPhoto(
   const jpeg = await getData(
     api.GET("/attachments/{id}", {
       params: { path: { id }, query: { size } },
+      // The system's HTTP cache would keep a second copy, which signing out does not erase.
+      headers: { "Cache-Control": "no-store" },
       parseAs: "arrayBuffer",
     }),
   );
