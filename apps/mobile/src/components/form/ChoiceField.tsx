@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { Chip } from "../Chip";
+import { ChipGroup } from "../ChipGroup";
 import type { ChoiceProps } from "../choice";
-import { Row } from "../Stack";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 
 export function ChoiceField<const Value>({
@@ -14,7 +13,7 @@ export function ChoiceField<const Value>({
 }: FieldProps & ChoiceProps<Value>): ReactElement {
   return (
     <FieldFrame {...field}>
-      <Row wrap role="radiogroup" aria-label={field.label} style={styles.chips}>
+      <ChipGroup role="radiogroup" aria-label={field.label}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -25,10 +24,7 @@ export function ChoiceField<const Value>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </FieldFrame>
   );
 }
-
-// The touch targets of the chips already separate the rows.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

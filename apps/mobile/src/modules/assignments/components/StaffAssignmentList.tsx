@@ -26,7 +26,9 @@ export function StaffAssignmentList({
   return (
     <ListScreen
       {...header}
-      actions={<IconButton icon="add" label="New assignment" onPress={openForm} />}
+      actions={
+        <IconButton icon="add" label="New assignment" variant="primary" onPress={openForm} />
+      }
       layout="cards"
       query={query}
       items={assignments && sortForStaff(assignments, instant)}

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from "react";
 import type { SheetRecord } from "@/api/schema";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { TextField } from "@/components/form/TextField";
 import { joinDetails } from "@/components/joinText";
 import { Sheet } from "@/components/Sheet";
-import { Row } from "@/components/Stack";
 
 import { STATUS_LABELS } from "../model/status";
 
@@ -45,7 +45,7 @@ export function NoteSheet({ record, onConfirm, onClose }: NoteSheetProps): React
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
-      <Row wrap>
+      <ChipGroup>
         {COMMON_NOTES.map((label) => (
           <Chip
             key={label}
@@ -54,7 +54,7 @@ export function NoteSheet({ record, onConfirm, onClose }: NoteSheetProps): React
             onPress={() => setText(label)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Sheet>
   );
 }

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { DateField } from "@/components/form/DateField";
 import { Sheet } from "@/components/Sheet";
-import { Row } from "@/components/Stack";
 import { useToday } from "@/time/hooks";
 
 import { DATE_PRESETS, findPreset, getPresetRange, type DateRange } from "../model/filter";
@@ -33,7 +33,7 @@ export function DateRangeSheet({ range, onChange, onClose }: DateRangeSheetProps
       title="Dates"
       footer={<Button label="Apply" disabled={!from} onPress={() => applyRange({ from, to })} />}
     >
-      <Row wrap role="radiogroup" aria-label="Dates">
+      <ChipGroup role="radiogroup" aria-label="Dates">
         <Chip
           kind="radio"
           label="All dates"
@@ -49,7 +49,7 @@ export function DateRangeSheet({ range, onChange, onClose }: DateRangeSheetProps
             onPress={() => applyRange(getPresetRange(preset, today))}
           />
         ))}
-      </Row>
+      </ChipGroup>
       <DateField label="From" value={from} onChange={setFrom} maximumDate={to} />
       <DateField label="To" value={to} onChange={setTo} minimumDate={from || undefined} />
     </Sheet>

@@ -77,6 +77,7 @@ export function SectionSheet({ onClose, onDeleted, ...props }: SectionSheetProps
           {section && (
             <Button
               label="Delete section"
+              icon="trash-outline"
               variant="dangerSoft"
               onPress={() => void confirmDelete(section)}
             />

@@ -20,14 +20,14 @@ export function BusActionSheet({ bus, onEdit, onClose }: BusActionSheetProps): R
 
   async function confirmReplaceSecret(): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: "Replace the secret?",
+      title: "Reset the boarding codes?",
       message:
         "Codes shown so far stop working at once. Displays show a new code within 30 seconds. To shut out a lost device, revoke it under Displays.",
-      confirmLabel: "Replace",
+      confirmLabel: "Reset",
       destructive: true,
     });
     if (!isConfirmed) return;
-    await write(buildReplaceSecretWrite(bus), { successMessage: "Secret replaced" });
+    await write(buildReplaceSecretWrite(bus), { successMessage: "Boarding codes reset" });
   }
 
   return (
@@ -50,7 +50,7 @@ export function BusActionSheet({ bus, onEdit, onClose }: BusActionSheetProps): R
           onPress: () => router.push(`/buses/${bus.id}/displays`),
         },
         {
-          label: "Replace secret",
+          label: "Reset boarding codes",
           description: "If someone may be forging codes",
           icon: "key",
           onPress: () => void confirmReplaceSecret(),

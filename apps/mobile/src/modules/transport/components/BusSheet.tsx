@@ -72,6 +72,7 @@ export function BusSheet({ onClose, onDeleted, ...props }: BusSheetProps): React
           {bus && (
             <Button
               label="Delete bus"
+              icon="trash-outline"
               variant="dangerSoft"
               onPress={() => void confirmDelete(bus)}
             />

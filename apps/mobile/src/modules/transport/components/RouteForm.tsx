@@ -100,6 +100,7 @@ export function RouteForm(props: { route?: Route }): ReactElement {
       {route && (
         <Button
           label="Delete route"
+          icon="trash-outline"
           variant="dangerSoft"
           onPress={() => void confirmDelete(route)}
         />

@@ -75,7 +75,7 @@ export function buildReplaceSecretWrite(bus: Bus): Write<"post", "/buses/{id}/se
     params: { path: { id: bus.id } },
     record: { type: "busSecret", id: bus.id },
     action: "update",
-    title: `Replace the secret of ${formatBusName(bus.number)}`,
+    title: `Reset the boarding codes of ${formatBusName(bus.number)}`,
     fields: [],
     invalidates: [["/buses/{id}"], ["/buses/{id}/qr"]],
   });

@@ -100,8 +100,8 @@ test("a device with unsent writes cannot become a display", async () => {
   act(() => router.push(`/buses/${bus.id}`));
   await pressButton("Manage bus");
   act(() => services.network.setOnline(false));
-  fireEvent.press(await screen.findByText("Replace secret"));
-  await pressButton("Replace");
+  fireEvent.press(await screen.findByText("Reset boarding codes"));
+  await pressButton("Reset");
   await screen.findByText(/1 unsent/);
   act(() => router.back());
 
