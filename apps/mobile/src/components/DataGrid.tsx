@@ -71,6 +71,7 @@ export function DataGrid<Item>({
             {headerCells}
           </View>
           <FlashList
+            tabIndex={0}
             data={items}
             renderItem={renderRow}
             keyExtractor={getKey}

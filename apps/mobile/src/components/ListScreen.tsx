@@ -84,6 +84,8 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...chrome}>
       <FlashList
+        // Lets a hardware keyboard scroll a list that has no focusable rows.
+        tabIndex={0}
         data={cells}
         renderItem={renderCell}
         keyExtractor={(cell) => getKey(cell.item)}

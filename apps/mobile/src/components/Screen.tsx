@@ -34,6 +34,7 @@ export function Screen({
     <ScreenFrame {...chrome} onFooterHeightChange={setFooterHeight}>
       {scrollable ? (
         <KeyboardAwareScrollView
+          tabIndex={0}
           bottomOffset={footerHeight + spacing.xxl + spacing.lg}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -16,8 +16,13 @@ interface TextProps extends NativeTextProps {
 }
 
 const baseStyle: TextStyle = { flexShrink: 1 };
-// Inter's tabular set also widens hyphens, so running text keeps proportional figures.
 const tabularStyle: TextStyle = { fontVariant: ["tabular-nums"] };
+
+/** Inter's tabular set also widens hyphens, so running and hyphenated text stays proportional. */
+function hasTabularFigures(variant: TextVariant, children: ReactNode): boolean {
+  if (variant === "body" || variant === "caption") return false;
+  return !(typeof children === "string" && children.includes("-"));
+}
 
 export function Text({
   variant = "body",
@@ -33,7 +38,7 @@ export function Text({
       {...props}
       style={[
         baseStyle,
-        variant !== "body" && variant !== "caption" && tabularStyle,
+        hasTabularFigures(variant, props.children) && tabularStyle,
         typography[variant],
         { color: resolveForeground(theme, color), textAlign: align },
         style,

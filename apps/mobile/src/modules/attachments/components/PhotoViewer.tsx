@@ -49,6 +49,7 @@ export function PhotoViewer({
       <GestureHandlerRootView style={styles.viewer}>
         <StatusBar style="light" />
         <FlatList
+          tabIndex={0}
           // A new width remounts the list, which keeps the current photo aligned after a rotation.
           key={width}
           ref={list}
