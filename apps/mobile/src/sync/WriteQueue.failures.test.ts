@@ -87,3 +87,29 @@ test("a write of the whole record replaces the failed one", async () => {
   expect(outcome.status).toBe("saved");
   expect(queue.writes).toEqual([]);
 });
+
+test("a rejected replacement stays visible in place of the failed write", async () => {
+  const { queue, sendRequest } = await setUpFailedWrite(conflict);
+  sendRequest.mockRejectedValueOnce(createProblemError(422, "edit_window_closed"));
+
+  const outcome = await queue.submit({ ...buildRenameWrite("a", "Again"), replacesFailed: true });
+
+  expect(outcome.status).toBe("rejected");
+  expect(queue.writes).toMatchObject([
+    { status: "failed", description: { body: { name: "Again" } } },
+  ]);
+});
+
+test("a replacement deletes the failed write's photos that it does not keep", async () => {
+  const [kept, removed] = [
+    { id: "1", uri: "1.jpg" },
+    { id: "2", uri: "2.jpg" },
+  ];
+  const { queue, photos } = await setUpFailedWrite(conflict, { photos: [kept, removed] });
+  await queue.setOnline(false);
+
+  await queue.submit({ ...buildRenameWrite("a", "Again"), replacesFailed: true, photos: [kept] });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(photos.deleteFile.mock.calls).toEqual([["2.jpg"]]);
+});

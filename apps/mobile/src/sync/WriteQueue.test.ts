@@ -184,6 +184,23 @@ describe("order", () => {
     ]);
   });
 
+  test("queued writes of different records reach the server one after another", async () => {
+    const { queue, sendRequest } = await setUpQueue({ isOnline: false });
+    const events: string[] = [];
+    sendRequest.mockImplementation(async ({ method }) => {
+      events.push(`${method} sent`);
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      events.push(`${method} answered`);
+    });
+    await queue.submit(buildDeleteWrite("a"));
+    await queue.submit(buildCreateWrite("b", "Same name as a"));
+
+    await queue.setOnline(true);
+    await jest.advanceTimersByTimeAsync(200);
+
+    expect(events).toEqual(["delete sent", "delete answered", "post sent", "post answered"]);
+  });
+
   test("a write that names a queued create waits for it", async () => {
     const { queue, sendRequest } = await setUpQueue({ isOnline: false });
     sendRequest.mockRejectedValueOnce(createNetworkError());

@@ -31,13 +31,19 @@ export interface WriteQueueState {
   savedWrites: PendingWrite[];
 }
 
+interface Submission {
+  resolve(outcome: WriteOutcome): void;
+  /** It replaced a failed write, so it stays in the queue even if it is rejected. */
+  isReplacement: boolean;
+}
+
 /** Sends one account's writes: stored first, in order per record, and retried with backoff. */
 export class WriteQueue {
   readonly state = createStore<WriteQueueState>(() => ({ writes: [], savedWrites: [] }));
 
   private readonly activeAttempts = new Map<number, Promise<void>>();
   /** By write id, the `submit` calls that still wait for their outcome. */
-  private readonly outcomeResolvers = new Map<number, (outcome: WriteOutcome) => void>();
+  private readonly submissions = new Map<number, Submission>();
   private isOnline = false;
   private isStopped = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -61,11 +67,13 @@ export class WriteQueue {
     const replacedWrites = this.findReplacedWrites(description);
     const write = await store.insertWrite(description, createId(), this.getNowMs());
     for (const replaced of replacedWrites) await this.removeWrite(replaced.id);
-    return new Promise((resolve) => {
-      this.outcomeResolvers.set(write.id, resolve);
-      this.state.setState({ writes: [...this.writes, write] });
-      this.startDueWrites();
+    const outcome = new Promise<WriteOutcome>((resolve) => {
+      this.submissions.set(write.id, { resolve, isReplacement: replacedWrites.length > 0 });
     });
+    this.state.setState({ writes: [...this.writes, write] });
+    this.startDueWrites();
+    for (const replaced of replacedWrites) void this.deletePhotoFiles(replaced);
+    return outcome;
   }
 
   /** Sends a write again now, with a full set of attempts. A conflict needs `reapply` instead. */
@@ -160,9 +168,8 @@ export class WriteQueue {
     );
 
     for (const write of sendableWrites) {
-      const hasCapacity =
-        this.activeAttempts.size < MAX_CONCURRENT_WRITES || this.outcomeResolvers.has(write.id);
-      if (write.nextAttemptAt <= nowMs && hasCapacity) {
+      const canStart = this.submissions.has(write.id) || this.canStartInBackground(write);
+      if (write.nextAttemptAt <= nowMs && canStart) {
         this.activeAttempts.set(write.id, this.runAttempt(write));
       }
     }
@@ -176,10 +183,25 @@ export class WriteQueue {
     }
   }
 
+  /**
+   * A request does not show all that it relies on, such as a deleted slot that frees its room.
+   * First attempts therefore run in the order of submission; retries and uploads delay nothing.
+   */
+  private canStartInBackground(write: PendingWrite): boolean {
+    const isBehindFirstAttempt = this.writes.some(
+      ({ id, attempts, description }) =>
+        id < write.id &&
+        this.activeAttempts.has(id) &&
+        attempts === 0 &&
+        !description.photos?.length,
+    );
+    return !isBehindFirstAttempt && this.activeAttempts.size < MAX_CONCURRENT_WRITES;
+  }
+
   /** Answers "queued" for each submission that no attempt in progress will settle or unblock. */
   private resolveDeferredSubmissions(): void {
     for (const write of this.writes) {
-      if (!this.outcomeResolvers.has(write.id)) continue;
+      if (!this.submissions.has(write.id)) continue;
       const isProgressing = [write, ...findPrerequisites(write, this.writes)].some(({ id }) =>
         this.activeAttempts.has(id),
       );
@@ -188,8 +210,8 @@ export class WriteQueue {
   }
 
   private resolveOutcome(writeId: number, outcome: WriteOutcome): void {
-    this.outcomeResolvers.get(writeId)?.(outcome);
-    this.outcomeResolvers.delete(writeId);
+    this.submissions.get(writeId)?.resolve(outcome);
+    this.submissions.delete(writeId);
   }
 
   private async runAttempt(write: PendingWrite): Promise<void> {
@@ -224,7 +246,7 @@ export class WriteQueue {
 
   private async handleFailure(write: PendingWrite, error: WriteError): Promise<void> {
     const isRejected = error.kind === "rejection" || error.kind === "device";
-    if (isRejected && this.outcomeResolvers.has(write.id)) {
+    if (isRejected && this.submissions.get(write.id)?.isReplacement === false) {
       // The form shows the error and still holds what the user entered.
       this.resolveOutcome(write.id, { status: "rejected", error });
       await this.removeWrite(write.id);
@@ -232,6 +254,7 @@ export class WriteQueue {
     }
     const context = { nowMs: this.getNowMs(), isOnline: this.isOnline };
     await this.updateWrite(write.id, getStateAfterFailure(write, error, context));
+    if (isRejected) this.resolveOutcome(write.id, { status: "rejected", error });
     if (error.kind === "network") this.options.onNetworkFailure();
     if (error.kind === "conflict") {
       this.resolveOutcome(write.id, { status: "conflict" });

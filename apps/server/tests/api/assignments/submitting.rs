@@ -115,3 +115,24 @@ async fn new_cohort_inherits_no_assignments_of_an_ended_term(pool: PgPool) {
     assert!(newcomer.get("/assignments").await.get_items().is_empty());
     newcomer.get(&format!("/assignments/{assignment_id}")).await.assert_problem(403, "forbidden");
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn student_who_left_the_course_cannot_submit(pool: PgPool) {
+    let (college, class, assignment_id) = create_assignment_fixture(pool).await;
+    let changes = json!({"sectionId": college.create_section("Other").await});
+    college.admin.patch(&format!("/users/{}", class.student.id), changes).await.assert_status_ok();
+
+    let work = json!({"assignmentId": assignment_id, "text": "My answer"});
+
+    class.student.post("/submissions", work).await.assert_problem(403, "forbidden");
+}
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn first_submission_conflicts_with_one_from_another_device(pool: PgPool) {
+    let (_, class, assignment_id) = create_assignment_fixture(pool).await;
+    class.student.submit_work(assignment_id, &[]).await;
+
+    let work = json!({"assignmentId": assignment_id, "text": "Older answer", "baseUpdatedAt": null});
+
+    class.student.post("/submissions", work).await.assert_problem(409, "version_conflict");
+}

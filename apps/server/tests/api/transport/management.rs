@@ -84,3 +84,17 @@ async fn secret_appears_in_no_response(pool: PgPool) {
         assert!(!ride.college.admin.get(path).await.get_body().to_string().contains(&secret), "{path}");
     }
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn staff_on_a_route_are_not_among_its_students(pool: PgPool) {
+    let Ride { college, route_id, bus_id, student } = Ride::new(pool).await;
+
+    college
+        .admin
+        .patch(&format!("/users/{}", student.id), json!({"role": "faculty"}))
+        .await
+        .assert_status_ok();
+
+    assert_eq!(college.admin.get(&format!("/routes/{route_id}")).await.get_body()["studentCount"], 0);
+    assert!(college.admin.get(&format!("/buses/{bus_id}/riders")).await.get_items().is_empty());
+}

@@ -39,7 +39,9 @@ pub struct Submission {
 pub struct NewSubmission {
     /// Used for a first submission; a resubmission keeps its id.
     pub id: Option<Uuid>,
-    pub base_updated_at: Option<DateTime<Utc>>,
+    /// Null if the client saw no submission. Omit it to replace whichever version the server holds.
+    #[serde(default, with = "serde_with::rust::double_option")]
+    pub base_updated_at: Option<Option<DateTime<Utc>>>,
     pub assignment_id: Uuid,
     pub text: LongText,
     #[serde(default)]

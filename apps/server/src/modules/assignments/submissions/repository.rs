@@ -80,6 +80,20 @@ pub async fn list_course_students(
     Ok(students)
 }
 
+pub async fn is_course_student(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    course_id: Uuid,
+) -> ApiResult<bool> {
+    let query = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM list_course_students($1, $2) WHERE student_id = $3) AS "is_course_student!""#,
+        course_id,
+        user.today,
+        user.id,
+    );
+    Ok(query.fetch_one(connection).await?)
+}
+
 /// Creates or replaces the caller's submission, with its photos.
 pub async fn upsert_submission(
     connection: &mut PgConnection,

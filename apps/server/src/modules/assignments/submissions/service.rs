@@ -73,13 +73,27 @@ pub async fn submit_work(
             "text and attachmentIds are empty",
         ));
     }
-    if let Some(previous) = repository::find_submission(connection, assignment.id, user.id).await? {
-        check_replaceable(&previous, work, user.now > assignment.due_at)?;
+    match repository::find_submission(connection, assignment.id, user.id).await? {
+        Some(previous) => check_replaceable(&previous, work, user.now > assignment.due_at)?,
+        None => require_enrollment(connection, user, assignment.course_id).await?,
     }
     require_attachable(connection, user, &work.attachment_ids, &[]).await?;
 
     let id = repository::upsert_submission(connection, user, work).await?;
     repository::get_submission(connection, user.tenant_id, id).await
+}
+
+/// A student who has left the course can still read it, but can start no new work in it.
+async fn require_enrollment(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    course_id: Uuid,
+) -> ApiResult<()> {
+    if repository::is_course_student(connection, user, course_id).await? {
+        return Ok(());
+    }
+    let detail = format!("the caller has left courseId {course_id}");
+    Err(ApiError::new(ErrorCode::Forbidden, "You no longer take this course.", detail))
 }
 
 fn check_replaceable(previous: &Submission, work: &NewSubmission, is_past_due: bool) -> ApiResult<()> {
@@ -90,7 +104,11 @@ fn check_replaceable(previous: &Submission, work: &NewSubmission, is_past_due: b
             format!("submission id {} is graded", previous.id),
         ));
     }
-    check_version(work.base_updated_at, previous.updated_at)?;
+    if work.base_updated_at == Some(None) {
+        let detail = format!("baseUpdatedAt is null but submission id {} exists", previous.id);
+        return Err(ApiError::version_conflict(detail));
+    }
+    check_version(work.base_updated_at.flatten(), previous.updated_at)?;
     if is_past_due && !previous.late && work.confirm_late != Some(true) {
         return Err(ApiError::new(
             ErrorCode::LateConfirmationRequired,

@@ -94,7 +94,7 @@ pub async fn list_tenant_boardings(
 pub async fn list_riders(connection: &mut PgConnection, bus: &Bus, date: NaiveDate) -> ApiResult<Vec<Rider>> {
     let students = sqlx::query!(
         "SELECT id, name, roll_number FROM users
-         WHERE (route_id = $1 AND NOT disabled)
+         WHERE (route_id = $1 AND role = 'student' AND NOT disabled)
             OR id = ANY(ARRAY(SELECT student_id FROM boardings WHERE bus_id = $2 AND date = $3))
          ORDER BY name, id",
         bus.route_id,

@@ -42,7 +42,8 @@ pub async fn get_route(connection: &mut PgConnection, tenant_id: Uuid, id: Uuid)
 async fn load_routes(connection: &mut PgConnection, tenant_id: Uuid, ids: &[Uuid]) -> ApiResult<Vec<Route>> {
     let rows = sqlx::query!(
         r#"SELECT id, name, stop_names, updated_at,
-                  (SELECT count(*) FROM users WHERE route_id = r.id AND NOT disabled) AS "student_count!"
+                  (SELECT count(*) FROM users WHERE route_id = r.id AND role = 'student' AND NOT disabled)
+                      AS "student_count!"
            FROM routes r WHERE id = ANY($1) AND tenant_id = $2 AND deleted_at IS NULL
            ORDER BY name, id"#,
         ids,
