@@ -2,17 +2,13 @@ import type { Page } from "@playwright/test";
 import { getData } from "@semestra/dev/demo/api";
 
 import type { College } from "../support/college";
+import { pickDate, tapButton } from "../support/controls";
 import { expect, test } from "../support/fixtures";
 import { chooseCsvFile } from "../support/imports";
 import { waitForMail } from "../support/mail";
-import { pickDate } from "../support/pickDate";
 import { signIn } from "../support/signIn";
 
 const WEEK_DAY_OFFSETS = [-5, -4, -3, -2, -1];
-
-async function tapButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name }).last().click();
-}
 
 function buildEmail(college: College, localPart: string) {
   return `${localPart}@${college.tenant.code.toLowerCase()}.example`;
@@ -26,7 +22,7 @@ async function importFile(page: Page, kind: string, lines: string[], expectedCou
 }
 
 async function importCollege(page: Page, college: College) {
-  await tapButton(page, /^Import$/);
+  await tapButton(page, "Import");
   const users = [
     "Name,Email,Role,Roll number,Section",
     `Dr. Meera Nair,${buildEmail(college, "meera")},Faculty,,`,
@@ -47,7 +43,7 @@ async function importCollege(page: Page, college: College) {
 async function activateFaculty(page: Page, college: College) {
   await tapButton(page, /^Setup codes/);
   await tapButton(page, "Mail the codes");
-  await tapButton(page, /^Mail$/);
+  await tapButton(page, "Mail");
   const credentials = { email: buildEmail(college, "meera"), password: "a new password" };
   const setupCode = /Setup code: (\S+)/.exec(await waitForMail(credentials.email))?.[1] ?? "";
   const body = { tenantId: college.tenant.id, setupCode, ...credentials };
@@ -66,7 +62,7 @@ async function markWeek(page: Page, college: College) {
     });
     await option.click();
     const saveResponse = page.waitForResponse((response) => response.request().method() === "PUT");
-    await tapButton(page, /^Save$/);
+    await tapButton(page, "Save");
     expect((await saveResponse).ok()).toBe(true);
   }
 }
@@ -75,7 +71,7 @@ async function cancelTodaysClass(page: Page) {
   await page.goto("/timetable");
   await tapButton(page, /^Programming, /);
   await tapButton(page, /^Cancel this class/);
-  await tapButton(page, /^Cancel class$/);
+  await tapButton(page, "Cancel class");
   await expect(page.getByRole("button", { name: /^Programming, .*Cancelled/ })).toBeVisible();
 }
 
@@ -107,7 +103,7 @@ async function rollOverTerm(page: Page, college: College) {
   await tapButton(page, "Continue");
   await tapButton(page, "Preview rollover");
   await expect(page.getByText("7 timetable slots")).toBeVisible();
-  await tapButton(page, /^Roll over$/);
+  await tapButton(page, "Roll over");
   await tapButton(page, "Confirm");
   await expect(page.getByRole("button", { name: /Second term.*1 course/ })).toBeVisible();
 }
@@ -140,7 +136,7 @@ test("an admin chooses the email column, and exports the new user's setup code",
   await tapButton(page, /Send setup codes/);
   await tapButton(page, "Export to hand out");
   const downloadEvent = page.waitForEvent("download");
-  await tapButton(page, /^Export$/);
+  await tapButton(page, "Export");
 
   expect((await downloadEvent).suggestedFilename()).toBe("Setup codes.xlsx");
 });

@@ -93,6 +93,14 @@ pub fn split_list(text: &str, is_single_item: impl FnOnce(&str) -> bool) -> Cell
     }
 }
 
+/// Data tools export the whole number 101 as "101.0".
+pub fn trim_zero_fraction(text: &str) -> &str {
+    match text.split_once('.') {
+        Some((whole, "0" | "00")) if whole.bytes().all(|byte| byte.is_ascii_digit()) => whole,
+        _ => text,
+    }
+}
+
 pub fn quote_text(text: &str) -> String {
     match text.char_indices().nth(MAX_QUOTED_CHARACTERS) {
         Some((offset, _)) => format!("“{}…”", &text[..offset]),

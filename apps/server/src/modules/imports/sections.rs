@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::lookup::{build_key, sort_unique_ids};
 use super::models::ImportSection;
-use super::row::{CellResult, parse_value, quote_text, split_list};
+use super::row::{CellResult, parse_value, quote_text, split_list, trim_zero_fraction};
 use crate::error::ApiResult;
 use crate::values::Name;
 
@@ -120,6 +120,6 @@ pub fn describe_ambiguous_section(name: &str) -> String {
 }
 
 pub fn parse_year(text: &str) -> CellResult<i32> {
-    let year = text.parse().ok().filter(|year| YEARS.contains(year));
+    let year = trim_zero_fraction(text).parse().ok().filter(|year| YEARS.contains(year));
     year.ok_or_else(|| format!("{} isn't a year. Enter a number, like 1 or 2027.", quote_text(text)))
 }

@@ -19,7 +19,8 @@ async fn assert_refused(college: &College, file: impl Into<Vec<u8>>, status: u16
 async fn reads_csv_as_spreadsheets_save_it(pool: PgPool) {
     let college = College::new(pool).await;
     let expected_result = preview_file(&college, "users", ROSTER).await;
-    let variants: [Vec<u8>; 4] = [
+    let variants: [Vec<u8>; 5] = [
+        ROSTER.replace('é', "e\u{301}").into(),
         format!("\u{feff}{}", ROSTER.replace('\n', "\r\n")).into(),
         encoding_rs::WINDOWS_1252.encode(&ROSTER.replace(',', ";")).0.into(),
         format!("\u{feff}{}", ROSTER.replace(',', "\t")).encode_utf16().flat_map(u16::to_le_bytes).collect(),
@@ -113,4 +114,21 @@ async fn refuses_a_workbook_that_unpacks_to_more_than_50_mb(pool: PgPool) {
     archive.write_all(&vec![b' '; 50 * 1024 * 1024 + 1]).unwrap();
 
     assert_refused(&college, archive.finish().unwrap().into_inner(), 413, "file_too_large").await;
+}
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn reads_whole_numbers_with_a_decimal_point_and_no_break_spaces(pool: PgPool) {
+    let college = College::new(pool).await;
+    let file = ROSTER.replace("101", "101.0").replace("José ", "José\u{a0}");
+
+    assert_eq!(preview_file(&college, "users", file).await, preview_file(&college, "users", ROSTER).await);
+}
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn refuses_a_roll_number_in_exponent_notation(pool: PgPool) {
+    let college = College::new(pool).await;
+
+    let result = preview_file(&college, "users", ROSTER.replace("101", "2.02701E+11")).await;
+
+    assert_eq!(list_error_cells(&result), [(2, "Roll number")]);
 }

@@ -75,3 +75,15 @@ async fn reads_the_time_cells_of_a_workbook(pool: PgPool) {
     let slot = &college.admin.get("/timetable").await.get_items()[0];
     assert_eq!([&slot["start"], &slot["end"]], ["09:20", "14:00"]);
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn changing_several_classes_gives_a_student_one_notice(pool: PgPool) {
+    let college = College::new(pool).await;
+    let class = college.create_class("CS101").await;
+    let file = "course,day,start,end,room\nCS101,2,09:00,10:00,B1\nCS101,3,09:00,10:00,B1\n";
+    import_file(&college, "timetable", file).await;
+
+    import_file(&college, "timetable", file.replace("B1", "B2")).await;
+
+    assert_eq!(college.list_notice_titles(&class.student).await, ["Timetable changed"]);
+}

@@ -166,3 +166,18 @@ async fn exports_a_setup_code_that_sets_a_password(pool: PgPool) {
     let body = json!({ "tenantId": college.id, "email": "asha@rvc.edu", "setupCode": setup_code, "password": "long enough" });
     college.app.server.post("/auth/set-password").json(&body).await.assert_status_success();
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn adds_a_new_student_to_their_additional_sections(pool: PgPool) {
+    let college = College::new(pool).await;
+
+    import_file(
+        &college,
+        "users",
+        "name,email,section,electives\nAsha,asha@rvc.edu,CSE A,\"Lab 1, CSE A, French\"\n",
+    )
+    .await;
+
+    let user = &search_users(&college, "asha").await[0];
+    assert_eq!(user["additionalSectionIds"].as_array().unwrap().len(), 2);
+}

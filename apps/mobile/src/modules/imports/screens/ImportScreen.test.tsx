@@ -1,3 +1,4 @@
+import { pressButton } from "@test/actions";
 import { createFakeServer, createProblem } from "@test/fakeServer";
 import { admin } from "@test/fixtures";
 import { renderApp } from "@test/renderApp";
@@ -40,10 +41,6 @@ async function openImport(overrides: Partial<ImportResult> = {}, content = "Name
   });
   const listQueries = () => server.getRequests("post", "/imports/users").map(({ query }) => query);
   return { server, services, document, listQueries };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("choosing a file previews it without saving", async () => {

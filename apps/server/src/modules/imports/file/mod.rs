@@ -6,6 +6,7 @@ mod workbook;
 use std::fmt::Display;
 
 use csv::StringRecord;
+use unicode_normalization::UnicodeNormalization;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
@@ -39,13 +40,19 @@ impl Sheet {
         if self.rows.len() == MAX_HEADER_ROWS + MAX_DATA_ROWS {
             return Err(build_row_count_error());
         }
-        self.rows.push(SheetRow { number, cells: cells.iter().take(MAX_COLUMNS).map(str::trim).collect() });
+        self.rows
+            .push(SheetRow { number, cells: cells.iter().take(MAX_COLUMNS).map(normalize_cell).collect() });
         Ok(())
     }
 }
 
 pub fn read_sheet(bytes: &[u8]) -> ApiResult<Sheet> {
     if bytes.starts_with(ZIP_SIGNATURE) { workbook::read_sheet(bytes) } else { delimited::read_sheet(bytes) }
+}
+
+/// Decomposed accents and no-break spaces look like typed text, but would not match it.
+fn normalize_cell(cell: &str) -> String {
+    cell.trim().replace('\u{a0}', " ").nfc().collect()
 }
 
 fn check_column_count(column_count: usize) -> ApiResult<()> {

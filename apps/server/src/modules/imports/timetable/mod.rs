@@ -61,7 +61,7 @@ pub async fn import_rows(
     for overlap in list_overlaps(connection, caller.tenant_id, &written_ids, caller.today, None).await? {
         report.add_rule_error(row_numbers_by_id[&overlap.slot_id], ImportField::Start, overlap.into())?;
     }
-    Ok(())
+    repository::merge_notices(connection, caller).await
 }
 
 /// Goes through the slot form's rules, which also notify the class.

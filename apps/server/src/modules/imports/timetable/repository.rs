@@ -81,3 +81,23 @@ pub async fn insert_slots(
     .await?;
     Ok(())
 }
+
+/// Leaves each user one of the timetable notices that this request has created.
+pub async fn merge_notices(connection: &mut PgConnection, caller: &CurrentUser) -> ApiResult<()> {
+    sqlx::query!(
+        "WITH created AS (
+             SELECT id, count(*) OVER (PARTITION BY user_id) AS notice_count,
+                    row_number() OVER (PARTITION BY user_id ORDER BY target_id) AS position
+             FROM notices
+             WHERE id IN (SELECT unnest(notice_ids) FROM notice_outbox)
+               AND tenant_id = $1 AND created_at = $2 AND target_type = 'timetable'
+         ), deleted AS (DELETE FROM notices WHERE id IN (SELECT id FROM created WHERE position > 1))
+         UPDATE notices n SET title = 'Timetable changed', body = c.notice_count || ' of your classes have changed.'
+         FROM created c WHERE c.id = n.id AND c.position = 1 AND c.notice_count > 1",
+        caller.tenant_id,
+        caller.now,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

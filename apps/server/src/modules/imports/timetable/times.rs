@@ -2,7 +2,7 @@
 
 use chrono::NaiveTime;
 
-use crate::modules::imports::row::{CellResult, quote_text};
+use crate::modules::imports::row::{CellResult, quote_text, trim_zero_fraction};
 use crate::values::TimeOfDay;
 
 pub const DAY_NAMES: [&str; 7] =
@@ -10,7 +10,7 @@ pub const DAY_NAMES: [&str; 7] =
 
 /// Accepts 1 (Monday) to 7, or at least the first two letters of a day's name.
 pub fn parse_day(text: &str) -> CellResult<i32> {
-    let prefix = text.trim_end_matches('.').to_lowercase();
+    let prefix = trim_zero_fraction(text).trim_end_matches('.').to_lowercase();
     (1..)
         .zip(DAY_NAMES)
         .find(|(day, name)| {

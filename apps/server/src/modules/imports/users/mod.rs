@@ -66,10 +66,22 @@ pub async fn import_rows(
     let users: Vec<_> = writes.iter().map(|write| &write.user).collect();
     repository::upsert_users(connection, caller, &users).await?;
     change_roles(connection, caller, &writes, report).await?;
-    let students: Vec<_> = users
+    save_memberships(connection, caller, &writes).await
+}
+
+async fn save_memberships(
+    connection: &mut PgConnection,
+    caller: &CurrentUser,
+    writes: &[UserWrite<'_>],
+) -> ApiResult<()> {
+    let student_writes = writes.iter().filter(|write| write.user.role == Role::Student);
+    let (creations, updates): (Vec<_>, Vec<_>) = student_writes.partition(|write| write.previous.is_none());
+    let new_students: Vec<_> = creations.iter().map(|write| &write.user).collect();
+    repository::insert_first_memberships(connection, caller, &new_students).await?;
+
+    let students: Vec<_> = updates
         .iter()
-        .filter(|user| user.role == Role::Student)
-        .map(|user| StudentSections {
+        .map(|UserWrite { user, .. }| StudentSections {
             student_id: user.id,
             section_id: user.section_id,
             additional_section_ids: user.additional_section_ids.clone(),

@@ -3,7 +3,7 @@ use uuid::Uuid;
 use super::repository::UserRecord;
 use crate::modules::imports::lookup::NameLookup;
 use crate::modules::imports::models::ImportField;
-use crate::modules::imports::row::{CellResult, Row, parse_value, quote_text};
+use crate::modules::imports::row::{CellResult, Row, parse_value, quote_text, trim_zero_fraction};
 use crate::modules::imports::sections::{SectionLookup, parse_year};
 use crate::modules::users::models::Role;
 use crate::values::{Code, Name};
@@ -47,7 +47,7 @@ pub fn apply_row(row: &mut Row, user: &mut UserRecord, sections: &mut SectionLoo
 }
 
 fn apply_student_fields(row: &mut Row, user: &mut UserRecord, sections: &mut SectionLookup) {
-    if let Some(roll_number) = row.parse_optional(ImportField::RollNumber, parse_value::<Code>) {
+    if let Some(roll_number) = row.parse_optional(ImportField::RollNumber, parse_roll_number) {
         user.roll_number = Some(roll_number.to_string());
     }
     let names_section =
@@ -90,6 +90,17 @@ fn parse_name(row: &mut Row, is_required: bool) -> Option<Name> {
         return None;
     }
     parse_value(&parts.join(" ")).map_err(|message| row.add_error(fields[0], message)).ok()
+}
+
+/// A spreadsheet saves a long number to CSV in exponent notation, which drops its last digits.
+fn parse_roll_number(text: &str) -> CellResult<Code> {
+    if text.to_uppercase().contains("E+") && text.replace(',', ".").parse::<f64>().is_ok() {
+        return Err(format!(
+            "{} may have lost digits. Format the column as text and enter it again.",
+            quote_text(text)
+        ));
+    }
+    parse_value(trim_zero_fraction(text))
 }
 
 fn parse_role(text: &str) -> CellResult<Role> {

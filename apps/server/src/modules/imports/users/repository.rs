@@ -71,3 +71,32 @@ pub async fn upsert_users(
     .await?;
     Ok(())
 }
+
+/// For students created in this transaction. Unlike `set_memberships`, it does not write their user
+/// rows a second time.
+pub async fn insert_first_memberships(
+    connection: &mut PgConnection,
+    caller: &CurrentUser,
+    students: &[&UserRecord],
+) -> ApiResult<()> {
+    let (mut student_ids, mut section_ids, mut primary_flags) = (Vec::new(), Vec::new(), Vec::new());
+    for student in students {
+        for &section_id in student.section_id.iter().chain(&student.additional_section_ids) {
+            student_ids.push(student.id);
+            section_ids.push(section_id);
+            primary_flags.push(student.section_id == Some(section_id));
+        }
+    }
+    sqlx::query!(
+        "INSERT INTO section_memberships (tenant_id, period, created_on, student_id, section_id, is_primary)
+         SELECT $1, '(,)', $2, * FROM unnest($3::uuid[], $4::uuid[], $5::boolean[])",
+        caller.tenant_id,
+        caller.today,
+        &student_ids,
+        &section_ids,
+        &primary_flags,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
