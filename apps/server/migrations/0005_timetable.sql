@@ -44,7 +44,7 @@ CREATE TABLE slot_sections (
     CONSTRAINT slot_sections_overlap EXCLUDE USING gist (section_id WITH =, day WITH =, times WITH &&, period WITH &&)
         DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX slot_sections_by_section ON slot_sections (section_id, day);
+CREATE INDEX slot_sections_by_section ON slot_sections (section_id, day) INCLUDE (slot_id);
 
 -- How the slot's class of `original_date` differs from the slot. NULL keeps the slot's value.
 -- An undone change keeps its row, so that the period's version never goes back.
@@ -73,12 +73,17 @@ CREATE INDEX slot_changes_moved ON slot_changes (slot_id, date) WHERE date <> or
 CREATE TYPE period_status AS ENUM ('scheduled', 'changed', 'cancelled', 'moved');
 CREATE TYPE section_label AS (id uuid, name text);
 
+-- The first date from `from_date` on that falls on `day`.
+CREATE FUNCTION get_next_weekday(day integer, from_date date) RETURNS date
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN from_date + (day - date_part('isodow', from_date)::integer + 7) % 7;
+
 -- The dates in the bounded range `dates` that fall on `day`. Unlike generate_series, which the
 -- planner takes for 1,000 rows, it declares a realistic row estimate.
 CREATE FUNCTION list_weekday_dates(day integer, dates daterange) RETURNS SETOF date
 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 10 ROWS 1 AS $$
 DECLARE
-    next_date date := lower(dates) + (day - date_part('isodow', lower(dates))::integer + 7) % 7;
+    next_date date := get_next_weekday(day, lower(dates));
 BEGIN
     WHILE next_date < upper(dates) LOOP
         RETURN NEXT next_date;
@@ -113,6 +118,8 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
     FROM slots s
     CROSS JOIN LATERAL (
         SELECT d, d FROM list_weekday_dates(s.day, s.period * daterange(from_date, to_date + 1)) d
+        -- Saves the call for a slot whose weekday is not in the range.
+        WHERE get_next_weekday(s.day, from_date) <= to_date
         UNION ALL
         SELECT m.original_date, m.date FROM slot_changes m
         WHERE m.slot_id = s.id AND m.date <> m.original_date AND m.date BETWEEN from_date AND to_date

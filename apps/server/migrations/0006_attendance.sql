@@ -14,7 +14,8 @@ CREATE TABLE attendance_records (
     date date NOT NULL,
     status attendance_status NOT NULL,
     note text,
-    PRIMARY KEY (course_id, date, student_id)
+    -- `status` is included so that reports count a date range from the index alone.
+    PRIMARY KEY (course_id, date, student_id) INCLUDE (status)
 );
 CREATE INDEX attendance_records_by_student ON attendance_records (student_id, date);
 
@@ -110,8 +111,12 @@ BEGIN ATOMIC
     SELECT u.id, u.name, u.roll_number, coalesce(m.section_id, r.section_id), r.section_id,
            r.status, r.note, r.updated_at
     FROM (
-        SELECT DISTINCT ON (student_id) student_id, section_id FROM section_memberships
+        SELECT DISTINCT ON (student_id) student_id, section_id FROM section_memberships sm
         WHERE section_id = ANY(section_ids) AND period @> on_date
+          -- A first membership has no start date. One that was created after the course ended is a
+          -- later cohort's, unless the section had nobody else, as when a past term is being entered.
+          AND (created_on < (SELECT coalesce(upper(c.period), 'infinity') FROM courses c WHERE c.id = course)
+               OR NOT EXISTS (SELECT FROM enrollments e WHERE e.course_id = course AND e.section_id = sm.section_id))
         ORDER BY student_id, is_primary DESC
     ) m
     FULL JOIN (SELECT * FROM attendance_records WHERE course_id = course AND date = on_date) r USING (student_id)

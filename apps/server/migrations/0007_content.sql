@@ -25,7 +25,7 @@ CREATE TABLE content_items (
     FOREIGN KEY (tenant_id, course_id) REFERENCES courses (tenant_id, id),
     FOREIGN KEY (tenant_id, created_by) REFERENCES users (tenant_id, id)
 );
-CREATE INDEX content_items_by_course ON content_items (course_id, created_at);
+CREATE INDEX content_items_by_course ON content_items (course_id, created_at, id);
 
 CREATE TABLE content_attachments (
     tenant_id uuid NOT NULL,

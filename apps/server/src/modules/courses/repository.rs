@@ -60,7 +60,8 @@ async fn select_courses(
            ), page AS (
                SELECT c.*, v.status
                FROM (SELECT id, min(get_term_status(period, $4)) AS status FROM visible GROUP BY id) v
-               JOIN courses c USING (id)
+               -- LIMIT keeps this an index lookup per course, however few the planner expects.
+               CROSS JOIN LATERAL (SELECT * FROM courses WHERE id = v.id LIMIT 1) c
                WHERE c.tenant_id = $1 AND c.deleted_at IS NULL AND v.status = ANY($5)
                  AND ($6::uuid IS NULL OR c.id = $6)
                  AND ($7::text IS NULL OR c.code || ' ' || c.title ILIKE $7)

@@ -55,7 +55,9 @@ async fn list_latest_content(
     let query = sqlx::query_as!(
         ContentHeadline,
         r#"SELECT id, course_id, (SELECT code FROM courses WHERE id = c.course_id) AS "course_code!", title, created_at
-           FROM content_items c WHERE course_id = ANY($1)
+           FROM unnest($1::uuid[]) AS requested_id,
+                LATERAL (SELECT * FROM content_items WHERE course_id = requested_id
+                         ORDER BY created_at DESC, id DESC LIMIT 3) c
            ORDER BY created_at DESC, id DESC LIMIT 3"#,
         course_ids,
     );

@@ -7,6 +7,7 @@ use super::models::{ImportKind, ImportQuery, ImportResult};
 use super::report::Report;
 use super::row::Row;
 use super::{courses, timetable, users};
+use crate::database::allow_custom_plans;
 use crate::error::{ApiError, ApiResult};
 use crate::modules::auth::current_user::CurrentUser;
 
@@ -30,6 +31,7 @@ pub async fn import_file(
     let mut report = Report::new(&sheet, &layout);
     let rows: Vec<_> = sheet.rows.iter().map(|row| Row::new(row, &layout)).collect();
     let mut transaction = pool.begin().await?;
+    allow_custom_plans(&mut transaction).await?;
     match kind {
         ImportKind::Users => users::import_rows(&mut transaction, caller, rows, &mut report).await?,
         ImportKind::Courses => courses::import_rows(&mut transaction, caller, rows, &mut report).await?,

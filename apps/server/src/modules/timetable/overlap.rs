@@ -118,27 +118,28 @@ pub async fn list_overlaps(
            ), other_periods AS MATERIALIZED (
                SELECT p.* FROM (SELECT DISTINCT date FROM own_periods) d, list_periods($1, d.date, d.date) p
                WHERE p.is_held
-           ), slot_pairs AS (
+           ), slot_pairs AS MATERIALIZED (
                SELECT a.id AS slot_id, b.id AS other_slot_id FROM slots a JOIN slots b USING (faculty_id, day)
-               WHERE a.id = ANY($2) AND b.times && a.times
+               WHERE a.id = ANY($2)
                UNION
                SELECT a.id, b.id FROM slots a JOIN slots b USING (tenant_id, day)
-               WHERE a.id = ANY($2) AND b.times && a.times AND lower(b.room) = lower(a.room)
+               WHERE a.id = ANY($2) AND lower(b.room) = lower(a.room)
                UNION
                SELECT a.slot_id, b.slot_id FROM slot_sections a JOIN slot_sections b USING (section_id, day)
-               WHERE a.slot_id = ANY($2) AND b.times && a.times
+               WHERE a.slot_id = ANY($2)
            ), simultaneous AS (
                SELECT a.id AS slot_id, a.course_id, a.room, a.faculty_id,
                       b.id AS other_slot_id, b.course_id AS other_course_id, b.room AS other_room,
                       b.faculty_id AS other_faculty_id, b.day, NULL::date AS date, b.times
                FROM slot_pairs p JOIN slots a ON a.id = p.slot_id JOIN slots b ON b.id = p.other_slot_id
-               WHERE b.id <> a.id AND b.period && a.period
+               -- Not `&&`, for which the planner would scan an overlap index in place of the primary key.
+               WHERE b.id <> a.id AND NOT isempty(b.times * a.times) AND NOT isempty(b.period * a.period)
                UNION ALL
                SELECT a.slot_id, a.course_id, a.room, a.faculty_id,
                       b.slot_id, b.course_id, b.room, b.faculty_id, date_part('isodow', b.date)::integer, b.date, b.times
-               FROM own_periods a JOIN other_periods b ON b.date = a.date AND b.times && a.times
-               WHERE (a.slot_id, a.original_date) <> (b.slot_id, b.original_date)
-                 AND 'changed' IN (a.status, b.status)
+               FROM own_periods a JOIN other_periods b ON b.date = a.date
+               WHERE 'changed' IN (a.status, b.status) AND b.times && a.times
+                 AND (a.slot_id, a.original_date) <> (b.slot_id, b.original_date)
            ), compared AS MATERIALIZED (
                SELECT *, lower(room) = lower(other_room) AS has_same_room,
                       (SELECT b.section_id FROM slot_sections a JOIN slot_sections b USING (section_id)

@@ -4,6 +4,7 @@ use uuid::Uuid;
 use super::models::{RolloverRequest, RolloverSummary, SectionMove};
 use super::moves::{NextSections, plan_moves};
 use super::{copy, repository};
+use crate::database::allow_custom_plans;
 use crate::error::{ApiError, ApiResult};
 use crate::modules::auth::current_user::CurrentUser;
 use crate::modules::sections::memberships::set_memberships;
@@ -22,6 +23,7 @@ pub async fn roll_over_term(
 ) -> ApiResult<RolloverSummary> {
     let tenant_id = user.tenant_id;
     let next_sections = parse_section_moves(&request.section_moves)?;
+    allow_custom_plans(connection).await?;
     lock_timetable(connection, tenant_id).await?;
     let from_term = lock_term(connection, tenant_id, request.from_term_id).await?;
     let to_term = lock_term(connection, tenant_id, request.to_term_id).await?;
