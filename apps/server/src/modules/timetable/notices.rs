@@ -32,6 +32,29 @@ struct ClassNotice {
     faculty_ids: Vec<Uuid>,
 }
 
+/// Sends nothing until the course has attendance, so that building a timetable notifies nobody.
+pub async fn notify_new_slot(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    slot: &Slot,
+) -> ApiResult<()> {
+    let has_attendance = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM attendance_sheet_totals WHERE course_id = $1) AS "has_attendance!""#,
+        slot.course_id,
+    )
+    .fetch_one(&mut *connection)
+    .await?;
+    let Some(date) = get_next_date(slot, user.today).filter(|_| has_attendance) else { return Ok(()) };
+    let notice = ClassNotice {
+        title: format!("{}: class added", slot.course_title),
+        body: format!("New on the timetable: {}.", describe_slot(slot)),
+        date,
+        section_ids: slot.sections.iter().map(|section| section.id).collect(),
+        faculty_ids: vec![slot.faculty_id],
+    };
+    send_notice(connection, user, notice).await
+}
+
 /// `after` is `None` for a deleted slot. A slot with no class left to come sends nothing.
 pub async fn notify_slot_change(
     connection: &mut PgConnection,

@@ -85,3 +85,18 @@ async fn combined_sheet_lists_and_saves_each_student_once(pool: PgPool) {
 
     assert_eq!(get_values(&combined["records"], "status"), json!(["late", "absent"]));
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn later_cohort_is_not_on_the_sheets_of_an_ended_term(pool: PgPool) {
+    let college = College::new(pool).await;
+    let class = college.create_class("CS301").await;
+    let term = json!({"name": "Winter", "startsOn": "2027-01-01", "endsOn": "2027-01-31"});
+    let changes = json!({"termId": college.admin.post("/terms", term).await.get_id()});
+    college.admin.patch(&format!("/courses/{}", class.course_id), changes).await.assert_status_ok();
+    college.app.clock.set_time("2027-02-05T09:00:00+05:30");
+    college.create_student("Daniel Okafor", class.section_id).await;
+
+    let sheet = Sheet::new(&class, TODAY).get_body(&college.admin).await;
+
+    assert_eq!(get_values(&sheet["records"], "name"), json!(["Asha Rao"]));
+}

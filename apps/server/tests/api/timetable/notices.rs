@@ -75,3 +75,19 @@ async fn slot_deletion_notifies_its_faculty_member(pool: PgPool) {
 
     assert!(list_notices(&pool, &class.faculty).await[0].contains("class removed"));
 }
+
+#[sqlx::test]
+async fn slot_added_to_a_course_with_attendance_notifies_its_students(pool: PgPool) {
+    let timetable = Timetable::new(pool.clone()).await;
+    let class = &timetable.class;
+    let sheet = json!({
+        "courseId": class.course_id, "sectionId": class.section_id, "date": MONDAY, "baseUpdatedAt": null,
+        "records": [{"studentId": class.student.id, "status": "present"}],
+    });
+    class.faculty.put("/attendance/sheet", sheet).await.assert_status_ok();
+
+    timetable.post_slot(class, json!({"day": 3})).await.get_body();
+
+    let notices = list_notices(&pool, &class.student).await;
+    assert!(notices[0].starts_with("2027-01-13 | CS301 course: class added"), "{notices:?}");
+}

@@ -14,6 +14,7 @@ use crate::http::version::VersionQuery;
 use crate::http::write::WriteRequest;
 use crate::modules::auth::current_user::{Admin, CurrentUser, Staff};
 use crate::modules::courses::access::require_course_staff;
+use crate::modules::timetable::notices::notify_new_slot;
 use crate::modules::timetable::scope::{Scope, ScopeFilter, resolve_scope};
 use crate::modules::users::models::Role;
 use crate::state::AppState;
@@ -67,6 +68,7 @@ async fn create_slot(user: Admin, write: WriteRequest, Json(body): Json<NewSlot>
     let mut transaction = write.begin_transaction(&user).await?;
     let id = service::create_slot(&mut transaction, &user, &body).await?;
     let slot = repository::get_slot(&mut *transaction, user.tenant_id, id).await?;
+    notify_new_slot(&mut transaction, &user, &slot).await?;
     transaction.commit_json(StatusCode::CREATED, &slot).await
 }
 
