@@ -29,7 +29,10 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runMaintenanceQuery(text: string, values: string[] = []): Promise<pg.QueryResult> {
+export async function runMaintenanceQuery(
+  text: string,
+  values: string[] = [],
+): Promise<pg.QueryResult> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl(MAINTENANCE_DATABASE_NAME),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -22,6 +22,7 @@ export interface ServerConfig {
 
 export interface RunningServer {
   url: string;
+  pid: number;
   /** Resolves when the process exits, for any reason. */
   exited: Promise<unknown>;
   stop: () => Promise<void>;
@@ -39,13 +40,17 @@ export interface ServerOptions {
   logPath?: string;
 }
 
-/** Builds the debug binary and returns its path. */
-export async function buildServer(cancelSignal?: AbortSignal): Promise<string> {
+/** Builds the binary and returns its path. */
+export async function buildServer(
+  cancelSignal?: AbortSignal,
+  profile: "debug" | "release" = "debug",
+): Promise<string> {
   const cargo = execa({ cwd: SERVER_DIRECTORY, stderr: "inherit", cancelSignal });
-  await cargo`cargo build --locked --bin semestra-server`;
+  const profileFlags = profile === "release" ? ["--release"] : [];
+  await cargo`cargo build --locked --bin semestra-server ${profileFlags}`;
   const { stdout } = await cargo`cargo metadata --no-deps --format-version 1`;
   const metadata = JSON.parse(stdout) as { target_directory: string };
-  return path.join(metadata.target_directory, "debug", "semestra-server");
+  return path.join(metadata.target_directory, profile, "semestra-server");
 }
 
 export function getMailDirectory(config: ServerConfig): string {
@@ -124,5 +129,5 @@ export async function startServer(
     }
     await setTimeout(HEALTH_POLL_INTERVAL_MS);
   }
-  return { url, exited, stop, kill: () => sendSignal("SIGKILL") };
+  return { url, pid: subprocess.pid!, exited, stop, kill: () => sendSignal("SIGKILL") };
 }
