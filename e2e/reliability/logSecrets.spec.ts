@@ -81,7 +81,7 @@ test("no password, token, setup code or QR secret reaches the log", async ({
   const server = await startReplica({
     logPath,
     env: {
-      RUST_LOG: "debug,semestra_server=trace",
+      RUST_LOG: "trace",
       JWT_SECRET,
       DATABASE_URL: cluster.databaseUrl.replace("@", `:${DATABASE_PASSWORD}@`),
     },
@@ -93,7 +93,10 @@ test("no password, token, setup code or QR secret reaches the log", async ({
   const secrets = [
     ...(await exerciseAccount(college)),
     ...(await exerciseBoarding(college, cluster.databaseUrl)),
-    ...[admin.password, admin.accessToken, JWT_SECRET, DATABASE_PASSWORD],
+    admin.password,
+    admin.accessToken,
+    JWT_SECRET,
+    DATABASE_PASSWORD,
   ];
   await cluster.crash();
   await createApiClient(server.url).POST("/auth/login", {

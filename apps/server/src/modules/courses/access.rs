@@ -59,20 +59,17 @@ pub async fn require_course_staff(
     Ok(course)
 }
 
-/// The enabled students who take the course on the caller's `today`.
+/// The enabled students who take the course today, or on its nearest day. The caller has checked
+/// that the course belongs to their tenant.
 pub async fn list_course_student_ids(
     executor: impl PgExecutor<'_>,
     user: &CurrentUser,
     course_id: Uuid,
 ) -> ApiResult<Vec<Uuid>> {
-    let student_ids = sqlx::query_scalar!(
-        "SELECT DISTINCT u.id FROM enrollments e JOIN users u ON u.id = e.student_id
-         WHERE e.course_id = $1 AND e.tenant_id = $2 AND e.period @> $3::date AND NOT u.disabled",
+    let query = sqlx::query_scalar!(
+        r#"SELECT student_id AS "student_id!" FROM list_course_students($1, $2)"#,
         course_id,
-        user.tenant_id,
         user.today,
-    )
-    .fetch_all(executor)
-    .await?;
-    Ok(student_ids)
+    );
+    Ok(query.fetch_all(executor).await?)
 }

@@ -118,3 +118,22 @@ pub async fn mark_notices_read(
     .await?;
     Ok(())
 }
+
+/// Replaces a staff member's name where timetable notices give it as a class's faculty.
+/// Call it before the user's row is anonymised.
+pub async fn erase_faculty_name(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        r"UPDATE notices n
+          SET body = regexp_replace(
+              n.body,
+              '(with|instead of) ' || regexp_replace(u.name, '[][\\.^$|?*+(){}]', '\\\&', 'g') || '(?=[.,]| \()',
+              '\1 Removed user', 'g')
+          FROM users u
+          WHERE u.id = $1 AND u.role <> 'student'
+            AND n.tenant_id = u.tenant_id AND n.target_type = 'timetable' AND strpos(n.body, u.name) > 0",
+        user_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}

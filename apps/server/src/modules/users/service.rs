@@ -10,6 +10,7 @@ use crate::http::version::check_version;
 use crate::modules::auth::current_user::CurrentUser;
 use crate::modules::auth::repository::delete_user_sessions;
 use crate::modules::auth::setup_codes::cancel_setup_codes;
+use crate::modules::notices::repository::erase_faculty_name;
 use crate::modules::sections::memberships::{StudentSections, end_memberships, set_memberships};
 use crate::modules::tenants::repository::lock_tenant;
 
@@ -125,6 +126,7 @@ pub async fn delete_user(
 ) -> ApiResult<()> {
     let user = lock_current_version(connection, caller, id, base_updated_at).await?;
     release_role(connection, caller, &user).await?;
+    erase_faculty_name(connection, id).await?;
     repository::anonymise_user(connection, id, caller.now).await?;
     if user.role == Role::Admin {
         repository::require_enabled_admin(connection, caller.tenant_id).await?;

@@ -71,3 +71,17 @@ async fn admin_must_confirm_the_current_number_of_submissions(pool: PgPool) {
     college.admin.delete(&format!("{path}0")).await.assert_problem(422, "assignment_has_submissions");
     college.admin.delete(&format!("{path}1")).await.assert_status_success();
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn change_after_the_term_has_ended_notifies_the_students(pool: PgPool) {
+    let (college, class, assignment_id) = create_assignment_fixture(pool).await;
+    let term = json!({"name": "Winter", "startsOn": "2026-10-01", "endsOn": "2027-01-11"});
+    let changes = json!({"termId": college.admin.post("/terms", term).await.get_id()});
+    college.admin.patch(&format!("/courses/{}", class.course_id), changes).await.assert_status_ok();
+    college.app.clock.set_time("2027-01-12T09:00:00+05:30");
+
+    let changes = json!({"dueAt": "2027-01-20T23:59:59.999+05:30"});
+    class.faculty.patch(&format!("/assignments/{assignment_id}"), changes).await.assert_status_ok();
+
+    assert_eq!(college.list_notice_titles(&class.student).await[0], "Assignment changed in CS301 course");
+}

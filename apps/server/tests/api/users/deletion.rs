@@ -119,3 +119,23 @@ async fn faculty_with_slots_must_be_reassigned_first(pool: PgPool) {
 
     response.assert_problem(422, "record_in_use");
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn faculty_name_is_erased_from_the_notices_of_others(pool: PgPool) {
+    let college = College::new(pool).await;
+    let class = college.create_class("CS301").await;
+    let rename = json!({"name": "Dr. M. Nair (CSE)"});
+    college.admin.patch(&format!("/users/{}", class.faculty.id), rename).await.assert_status_ok();
+    create_monday_slot(&college, &class, "09:00", "10:00").await;
+    let slot = &college.admin.get("/timetable").await.get_items()[0];
+    college
+        .admin
+        .delete(&format!("/timetable/{}", slot["id"].as_str().unwrap()))
+        .await
+        .assert_status_success();
+
+    delete_user(&college, class.faculty.id).await;
+
+    let body = &class.student.get("/notices").await.get_items()[0]["body"];
+    assert!(body.as_str().unwrap().ends_with("with Removed user (CS301 section)."), "{body}");
+}
