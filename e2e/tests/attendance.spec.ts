@@ -96,7 +96,7 @@ test("check 5: only an admin can change a record that is 8 days old", async ({
   const adminPage = await openPage(college.admin);
   await adminPage.goto("/attendance/mark");
   await tapButton(adminPage, /Operating Systems/);
-  await chooseDate(adminPage, date);
+  await pickDate(adminPage, "Date", date);
   await expect(getOption(adminPage, "Asha Rao, Absent")).toBeChecked();
   await getOption(adminPage, "Asha Rao, Present").click();
   await tapButton(adminPage, "Save");
