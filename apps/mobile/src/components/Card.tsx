@@ -47,10 +47,10 @@ export function Card({
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
-  card: { borderRadius: radii.lg },
+  // The border keeps a green card apart from the green of the screen gradient.
+  card: { borderRadius: radii.lg, borderWidth: 1, borderColor: colors.surface },
   surface: {
     backgroundColor: colors.surface,
-    borderWidth: 1,
     borderColor: colors.hairline,
     boxShadow: shadows.card,
   },

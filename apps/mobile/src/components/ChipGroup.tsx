@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { Row } from "./Stack";
+import { spacing } from "@/theme/tokens";
 
 /** Lays out chips in wrapping rows. */
-export function ChipGroup({ style, ...props }: ViewProps): ReactElement {
-  return <Row {...props} wrap style={[styles.group, style]} />;
+export function ChipGroup(props: Omit<ViewProps, "style">): ReactElement {
+  return <View {...props} style={styles.group} />;
 }
 
-// The touch targets of the chips already separate the rows.
-const styles = StyleSheet.create({ group: { rowGap: 0 } });
+// There is no row gap, because the touch targets of the chips already separate the rows.
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+});

@@ -50,7 +50,7 @@ export function HolidaySheet({ holiday, onClose }: HolidaySheetProps): ReactElem
     <Sheet
       visible
       onClose={onClose}
-      title="Correct holiday"
+      title="Edit holiday"
       subtitle={`Published as ${holiday.originalName}, ${formatDateWithYear(holiday.originalDate)}.`}
       hasUnsavedChanges={isDirty}
       footer={<Button label="Save holiday" loading={isSubmitting} onPress={() => void submit()} />}

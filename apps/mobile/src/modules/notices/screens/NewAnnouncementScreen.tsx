@@ -86,7 +86,7 @@ export function NewAnnouncementScreen(): ReactElement {
         control={control}
         name="title"
         label="Title"
-        placeholder="Library hours during exams"
+        placeholder="e.g. Library hours during exams"
       />
       <FormTextField control={control} name="body" label="Message (optional)" multiline />
     </FormScreen>

@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { joinNames } from "@/components/joinText";
 import { ListRow } from "@/components/ListRow";
 import { RowGroup } from "@/components/RowGroup";
+import { SectionHeader } from "@/components/SectionHeader";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { spacing } from "@/theme/tokens";
@@ -42,6 +43,7 @@ export function DayAgenda({
   return (
     <Column gap="md">
       <HolidayRows entries={holidayEntries.filter(([holidayDate]) => holidayDate === date)} />
+      {holidays.has(date) && periods.length > 0 && <SectionHeader title="Usually on this day" />}
       {periods.length === 0 && (
         <EmptyState
           icon="calendar-clear-outline"
