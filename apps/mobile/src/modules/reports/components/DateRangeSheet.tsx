@@ -7,7 +7,7 @@ import { DateField } from "@/components/form/DateField";
 import { Sheet } from "@/components/Sheet";
 import { useToday } from "@/time/hooks";
 
-import { DATE_PRESETS, findPreset, getPresetRange, type DateRange } from "../model/filter";
+import { DATE_PRESETS, findPreset, getPresetRange, type DateRange } from "../model/reportFilter";
 
 interface DateRangeSheetProps {
   range: DateRange;

@@ -10,7 +10,7 @@ import { formatDateRange } from "@/time/format";
 import { useToday } from "@/time/hooks";
 
 import type { FilterState } from "../hooks/useReportFilter";
-import { findPreset } from "../model/filter";
+import { findPreset } from "../model/reportFilter";
 import { DateRangeSheet } from "./DateRangeSheet";
 import { CourseSheet, SectionSheet, TermSheet } from "./FilterSheets";
 

@@ -13,8 +13,8 @@ import { TotalsCard } from "@/modules/attendance/components/TotalsCard";
 
 import { useReport, useReportCounts } from "../hooks/reportQueries";
 import { useReportFilter } from "../hooks/useReportFilter";
-import { getCourseHref, getReportHref } from "../model/filter";
-import { describeReportTotals, formatSheetCount } from "../model/labels";
+import { getCourseHref, getReportHref } from "../model/reportFilter";
+import { describeReportTotals, formatSheetCount } from "../model/reportLabels";
 import { ReportList } from "./ReportList";
 import { ReportShortcuts } from "./ReportShortcuts";
 import { TrendCard } from "./TrendCard";

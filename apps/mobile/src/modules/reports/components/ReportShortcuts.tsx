@@ -5,7 +5,7 @@ import { useCurrentUser } from "@/api/account";
 import type { IconName } from "@/components/Icon";
 import { ShortcutGrid } from "@/components/ShortcutGrid";
 
-import { getReportHref, type ReportFilter, type ReportName } from "../model/filter";
+import { getReportHref, type ReportFilter, type ReportName } from "../model/reportFilter";
 
 const SHORTCUTS: { name: ReportName; label: string; icon: IconName }[] = [
   { name: "register", label: "Register", icon: "grid" },

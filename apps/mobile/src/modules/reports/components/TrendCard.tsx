@@ -7,7 +7,7 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatPercentage, getAttendanceTone } from "@/modules/attendance/model/percentage";
 
-import { formatTrendInterval } from "../model/labels";
+import { formatTrendInterval } from "../model/reportLabels";
 
 const TITLES: Record<TrendUnit, string> = { day: "By day", week: "By week", month: "By month" };
 

@@ -9,7 +9,7 @@ import {
   type ListItem,
 } from "@/api/queries";
 
-import type { ReportFilter } from "../model/filter";
+import type { ReportFilter } from "../model/reportFilter";
 
 type PagedReportPath = "/reports/shortage" | "/reports/unmarked" | "/reports/changes";
 type WholeReportPath = "/reports/attendance" | "/reports/marks" | "/reports/boardings";

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { useToday } from "@/time/hooks";
 
-import { parseReportParams, type ReportFilter, type ReportParams } from "../model/filter";
+import { parseReportParams, type ReportFilter, type ReportParams } from "../model/reportFilter";
 
 export interface FilterState {
   filter: ReportFilter;

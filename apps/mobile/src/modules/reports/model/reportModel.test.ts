@@ -1,5 +1,5 @@
 import { buildSpreadsheetFileName } from "./fileName";
-import { getCourseHref, parseReportParams } from "./filter";
+import { getCourseHref, parseReportParams } from "./reportFilter";
 
 test("a file name has no path separator", () => {
   expect(buildSpreadsheetFileName("Register ../CS/301 #1")).toBe("Register .. CS 301 1.xlsx");

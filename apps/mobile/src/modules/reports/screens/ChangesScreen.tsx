@@ -12,7 +12,7 @@ import { useNow } from "@/time/hooks";
 import { ReportList } from "../components/ReportList";
 import { usePagedReport } from "../hooks/reportQueries";
 import { useReportFilter } from "../hooks/useReportFilter";
-import { describeChange, describeChangedRecord } from "../model/labels";
+import { describeChange, describeChangedRecord } from "../model/reportLabels";
 
 export function ChangesScreen(): ReactElement {
   const { studentId, recordId } = useLocalSearchParams<{ studentId?: string; recordId?: string }>();
