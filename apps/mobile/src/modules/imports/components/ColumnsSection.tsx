@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import type { ImportResult, RecognisedColumn } from "@/api/schema";
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { SectionHeader } from "@/components/SectionHeader";
-import { Column, Row } from "@/components/Stack";
+import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 
 interface ColumnsSectionProps {
@@ -24,7 +25,7 @@ export function ColumnsSection({ result, disabled, onSelect }: ColumnsSectionPro
       <SectionHeader title="Columns" detail={`${recognisedColumns.length} recognised`} />
       <Card>
         {recognisedColumns.length > 0 && (
-          <Row wrap gap="sm">
+          <ChipGroup>
             {recognisedColumns.map((column) => (
               <Chip
                 key={column.field}
@@ -34,7 +35,7 @@ export function ColumnsSection({ result, disabled, onSelect }: ColumnsSectionPro
                 onPress={() => onSelect(column)}
               />
             ))}
-          </Row>
+          </ChipGroup>
         )}
         {ignoredColumns.length > 0 && (
           <Text variant="caption" color="secondary">
