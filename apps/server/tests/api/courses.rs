@@ -256,3 +256,17 @@ async fn deleting_a_course_keeps_its_attendance(pool: PgPool) {
 
     assert_eq!(count_rows(&college, "attendance_records").await, 1);
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn giving_a_lecturer_a_course_conflicts_with_an_older_edit_of_their_courses(pool: PgPool) {
+    let college = College::new(pool).await;
+    let faculty = college.create_user("faculty", "Meera Nair").await;
+    let path = format!("/users/{}", faculty.id);
+    let version = college.admin.get(&path).await.get_body()["updatedAt"].clone();
+    let course = json!({"code": "CS401", "title": "Compilers", "facultyIds": [faculty.id], "sectionIds": []});
+    college.admin.post("/courses", course).await.assert_status_success();
+
+    let response = college.admin.patch(&path, json!({"baseUpdatedAt": version, "courseIds": []})).await;
+
+    response.assert_problem(409, "version_conflict");
+}

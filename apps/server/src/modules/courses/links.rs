@@ -4,6 +4,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::modules::auth::current_user::CurrentUser;
 use crate::modules::sections::repository::require_sections;
 use crate::modules::users::models::Role;
 
@@ -31,10 +32,17 @@ pub async fn replace_faculty(
         return Err(ApiError::new(ErrorCode::RecordInUse, title, detail).with_field("facultyIds"));
     }
 
+    // A faculty member's `courseIds` change with this, so their version advances.
     sqlx::query!(
-        "WITH removed AS (DELETE FROM course_faculty WHERE course_id = $2 AND faculty_id <> ALL($3))
-         INSERT INTO course_faculty (tenant_id, course_id, faculty_id) SELECT $1, $2, unnest($3::uuid[])
-         ON CONFLICT DO NOTHING",
+        "WITH removed AS (
+             DELETE FROM course_faculty WHERE course_id = $2 AND faculty_id <> ALL($3) RETURNING faculty_id
+         ),
+         added AS (
+             INSERT INTO course_faculty (tenant_id, course_id, faculty_id) SELECT $1, $2, unnest($3::uuid[])
+             ON CONFLICT DO NOTHING RETURNING faculty_id
+         )
+         UPDATE users SET updated_at = get_next_version(updated_at)
+         WHERE id IN (SELECT faculty_id FROM removed UNION ALL SELECT faculty_id FROM added)",
         tenant_id,
         course_id,
         faculty_ids,
@@ -42,6 +50,50 @@ pub async fn replace_faculty(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Which links between courses and faculty a write removes.
+pub enum FacultyRemoval<'a> {
+    FromCourse { course_id: Uuid, kept_faculty_ids: &'a [Uuid] },
+    FromFaculty { faculty_id: Uuid, kept_course_ids: &'a [Uuid] },
+}
+
+/// Fails if `removal` would take a substitute off a class of today or later.
+pub async fn check_substitutions(
+    connection: &mut PgConnection,
+    user: &CurrentUser,
+    removal: FacultyRemoval<'_>,
+) -> ApiResult<()> {
+    let (id, kept_ids, field) = match removal {
+        FacultyRemoval::FromCourse { course_id, kept_faculty_ids } => {
+            (course_id, kept_faculty_ids, "facultyIds")
+        }
+        FacultyRemoval::FromFaculty { faculty_id, kept_course_ids } => {
+            (faculty_id, kept_course_ids, "courseIds")
+        }
+    };
+    let substitution = sqlx::query!(
+        "SELECT u.name, courses.code, c.date
+         FROM slot_changes c JOIN users u ON u.id = c.faculty_id JOIN courses ON courses.id = c.course_id
+         WHERE c.tenant_id = $1 AND c.date >= $2 AND NOT c.cancelled
+           AND ((c.course_id = $3 AND c.faculty_id <> ALL($4)) OR (c.faculty_id = $3 AND c.course_id <> ALL($4)))
+         ORDER BY c.date LIMIT 1",
+        user.tenant_id,
+        user.today,
+        id,
+        kept_ids,
+    )
+    .fetch_optional(connection)
+    .await?;
+    let Some(substitution) = substitution else { return Ok(()) };
+    let title = format!(
+        "{} is the substitute for {} on {}. Change that class first.",
+        substitution.name,
+        substitution.code,
+        substitution.date.format("%a %-d %b"),
+    );
+    let detail = format!("{field} drops the substitute of a class on {}", substitution.date);
+    Err(ApiError::new(ErrorCode::RecordInUse, title, detail).with_field(field))
 }
 
 pub async fn replace_sections(

@@ -1,5 +1,5 @@
 pub mod access;
-mod links;
+pub mod links;
 pub mod models;
 pub mod repository;
 pub mod routes;

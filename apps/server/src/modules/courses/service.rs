@@ -44,6 +44,8 @@ pub async fn update_course(
         check_course_overlap(connection, user, &[id]).await?;
     }
     if let Some(faculty_ids) = &changes.faculty_ids {
+        let removal = links::FacultyRemoval::FromCourse { course_id: id, kept_faculty_ids: faculty_ids };
+        links::check_substitutions(connection, user, removal).await?;
         links::replace_faculty(connection, tenant_id, id, faculty_ids).await?;
     }
     if let Some(section_ids) = &changes.section_ids {

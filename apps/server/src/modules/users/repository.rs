@@ -6,6 +6,8 @@ use uuid::Uuid;
 
 use super::models::{NewUser, Role, UserChanges};
 use crate::error::{ApiError, ApiResult, ConstraintResult, ErrorCode};
+use crate::modules::auth::current_user::CurrentUser;
+use crate::modules::courses::links::{FacultyRemoval, check_substitutions};
 
 /// Locks the user until the transaction ends and returns whether they are disabled.
 pub async fn lock_user(connection: &mut PgConnection, tenant_id: Uuid, id: Uuid) -> ApiResult<bool> {
@@ -83,7 +85,7 @@ pub async fn require_route(connection: &mut PgConnection, tenant_id: Uuid, route
 /// Makes the faculty member teach exactly `course_ids`.
 pub async fn set_taught_courses(
     connection: &mut PgConnection,
-    tenant_id: Uuid,
+    caller: &CurrentUser,
     faculty_id: Uuid,
     course_ids: &[Uuid],
 ) -> ApiResult<()> {
@@ -91,13 +93,20 @@ pub async fn set_taught_courses(
         "SELECT id FROM courses WHERE id = ANY($1) AND tenant_id = $2 AND deleted_at IS NULL
          ORDER BY id FOR NO KEY UPDATE",
         course_ids,
-        tenant_id,
+        caller.tenant_id,
     )
     .fetch_all(&mut *connection)
     .await?;
     if let Some(missing_id) = course_ids.iter().find(|id| !found_ids.contains(id)) {
         return Err(ApiError::not_found("courseIds", missing_id));
     }
+
+    check_substitutions(
+        connection,
+        caller,
+        FacultyRemoval::FromFaculty { faculty_id, kept_course_ids: course_ids },
+    )
+    .await?;
 
     // A course's `facultyIds` change with this, so its version advances.
     sqlx::query!(
@@ -110,7 +119,7 @@ pub async fn set_taught_courses(
          )
          UPDATE courses SET updated_at = get_next_version(updated_at)
          WHERE id IN (SELECT course_id FROM removed UNION ALL SELECT course_id FROM added)",
-        tenant_id,
+        caller.tenant_id,
         faculty_id,
         course_ids,
     )

@@ -71,9 +71,7 @@ pub async fn create_user(
             };
             set_memberships(connection, caller, caller.today, &[sections]).await?;
         }
-        Role::Faculty => {
-            repository::set_taught_courses(connection, caller.tenant_id, id, fields.course_ids).await?
-        }
+        Role::Faculty => repository::set_taught_courses(connection, caller, id, fields.course_ids).await?,
         Role::Admin => {}
     }
     Ok(id)
@@ -110,7 +108,7 @@ pub async fn update_user(
         set_memberships(connection, caller, caller.today, &[sections]).await?;
     }
     if let Some(course_ids) = &changes.course_ids {
-        repository::set_taught_courses(connection, caller.tenant_id, id, course_ids).await?;
+        repository::set_taught_courses(connection, caller, id, course_ids).await?;
     }
     if previous.role == Role::Admin {
         repository::require_enabled_admin(connection, caller.tenant_id).await?;
@@ -154,7 +152,7 @@ async fn lock_current_version(
 async fn release_role(connection: &mut PgConnection, caller: &CurrentUser, user: &User) -> ApiResult<()> {
     match user.role {
         Role::Student => end_memberships(connection, caller, &[user.id]).await,
-        Role::Faculty => repository::set_taught_courses(connection, caller.tenant_id, user.id, &[]).await,
+        Role::Faculty => repository::set_taught_courses(connection, caller, user.id, &[]).await,
         Role::Admin => Ok(()),
     }
 }

@@ -135,3 +135,18 @@ async fn new_slot_day_drops_its_changes(pool: PgPool) {
     let periods = list_periods(&timetable.class.student, MONDAY, "2027-01-17").await;
     assert_eq!(get_values(&periods, "date"), ["2027-01-12"]);
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn substitute_of_an_upcoming_class_stays_on_the_course(pool: PgPool) {
+    let timetable = Timetable::new(pool).await;
+    let Timetable { college, class, .. } = &timetable;
+    let substitute = timetable.add_faculty("Imran Khan").await;
+    timetable.change_period(NEXT_MONDAY, json!({"facultyId": substitute.id})).await.get_body();
+
+    for (path, removal) in [
+        (format!("/courses/{}", class.course_id), json!({"facultyIds": [class.faculty.id]})),
+        (format!("/users/{}", substitute.id), json!({"courseIds": []})),
+    ] {
+        college.admin.patch(&path, removal).await.assert_problem(422, "record_in_use");
+    }
+}

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import type { Course } from "@/api/schema";
@@ -40,7 +40,11 @@ export function CourseForm({ course, initialValues }: CourseFormProps): ReactEle
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { dirtyFields, isSubmitting } = form.formState;
-  const { allowLeave } = useUnsavedChangesGuard(Object.keys(dirtyFields).length > 0);
+  const hasEdits = Object.keys(dirtyFields).length > 0;
+  const { allowLeave } = useUnsavedChangesGuard(hasEdits);
+  // Held from the first edit on, so that a change by someone else after it is a conflict.
+  const [baseUpdatedAt, setBaseUpdatedAt] = useState(course?.updatedAt);
+  if (!hasEdits && baseUpdatedAt !== course?.updatedAt) setBaseUpdatedAt(course?.updatedAt);
 
   const { terms } = useTerms();
   const facultySource = useUserOptions({ role: "faculty" });
@@ -55,8 +59,9 @@ export function CourseForm({ course, initialValues }: CourseFormProps): ReactEle
       sections: toLinks(values.sectionIds, [...savedSections, ...sectionSource.options]),
     };
     const options = { form, successMessage: "Course saved", handledCodes: ["slot_overlap"] };
-    const outcome = course
-      ? await write(buildUpdateCourseWrite(course, values, references), options)
+    const baseCourse = course && { ...course, updatedAt: baseUpdatedAt ?? course.updatedAt };
+    const outcome = baseCourse
+      ? await write(buildUpdateCourseWrite(baseCourse, values, references), options)
       : await write(buildCreateCourseWrite(createId(), values, references), options);
     if (outcome.status !== "rejected") {
       allowLeave();
