@@ -15,5 +15,5 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // The first render of a test file compiles every route that it reaches.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

@@ -1,6 +1,7 @@
 import { configure } from "@testing-library/react-native";
 
-configure({ asyncUtilTimeout: 10_000 });
+// With an empty cache, Jest compiles lazily imported modules while a query is waiting.
+configure({ asyncUtilTimeout: 90_000 });
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => ({

@@ -29,6 +29,7 @@ export function SwitchField({
         <FieldMessage error={error} hint={hint} />
       </Column>
       <Switch
+        accessible
         // `Switch` does not translate `aria-label` for iOS and Android.
         accessibilityLabel={label}
         value={value}
