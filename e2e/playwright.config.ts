@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import { defineConfig } from "@playwright/test";
@@ -20,7 +21,9 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // A Metro development bundle is too heavy for parallel browsers.
-  workers: process.env.E2E_APP_URL ? 1 : 2,
+  workers: process.env.E2E_APP_URL ? 1 : Math.max(2, availableParallelism() - 1),
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",
