@@ -39,6 +39,7 @@ export default defineConfig({
   },
   projects: [
     { name: "stories", testDir: "tests" },
+    { name: "benchmark", testDir: "suites", testMatch: "benchmark.spec.ts" },
     { name: "demo", testDir: "suites", testMatch: "demo.setup.ts" },
     {
       name: "accessibility",
