@@ -171,6 +171,7 @@ test("a file that is not a photo is refused and the draft is kept", async ({ pag
   await chooseFiles(page, [Buffer.from("plain text")]);
 
   await expect(page.getByText(/Couldn't add a photo/)).toBeVisible();
+  await expect(page.getByText("Draft saved on this phone")).toBeVisible();
   await page.reload();
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Deadlocks");
   await expectLoadedImage(page.getByRole("button", { name: "Photo 1 of 1" }));

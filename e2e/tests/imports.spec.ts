@@ -77,7 +77,7 @@ async function cancelTodaysClass(page: Page) {
 
 async function exportShortage(page: Page, college: College) {
   await page.goto("/reports");
-  await tapButton(page, /Students below 75%/);
+  await tapButton(page, /Student below 75%/);
   await expect(page.getByRole("button", { name: /^Asha Rao, 60.0%/ })).toBeVisible();
   await expect(page.getByRole("button", { name: /^Ben Okafor/ })).toBeHidden();
   const downloadEvent = page.waitForEvent("download");

@@ -21,10 +21,8 @@ interface ContentFormProps {
 
 export function ContentForm({ courseId, item }: ContentFormProps): ReactElement {
   const course = useCourse(courseId).data;
-  const { form, contentId, draftKey, hasDraft, submit, discardDraft } = useContentForm(
-    courseId,
-    item,
-  );
+  const { form, contentId, draftKey, hasDraft, isDraftStored, submit, discardDraft } =
+    useContentForm(courseId, item);
   const latestWrite = usePendingWrites(CONTENT_RECORD_TYPE, contentId).at(-1);
   const [isPreparingPhotos, setIsPreparingPhotos] = useState(false);
   const { control, formState } = form;
@@ -69,7 +67,7 @@ export function ContentForm({ courseId, item }: ContentFormProps): ReactElement 
       {hasDraft && !isSubmitting && (
         <Row justify="space-between">
           <Text variant="caption" color="secondary">
-            Draft saved on this phone
+            {isDraftStored ? "Draft saved on this phone" : "Saving draft…"}
           </Text>
           <TextLink label="Discard draft" tone="danger" onPress={() => void discardDraft()} />
         </Row>

@@ -29,6 +29,7 @@ interface ContentFormControls {
   contentId: string;
   draftKey: string;
   hasDraft: boolean;
+  isDraftStored: boolean;
   submit(): Promise<void>;
   discardDraft(): Promise<void>;
 }
@@ -41,7 +42,7 @@ export function useContentForm(courseId: string, item?: ContentItem): ContentFor
   const write = useWrite();
   const discardPhotos = useDiscardPhotos();
   const draftKey = getDraftKey(courseId, item?.id);
-  const { draft, saveDraft, clearDraft } = useDraft<ContentDraft>(draftKey);
+  const { draft, isStored, saveDraft, clearDraft } = useDraft<ContentDraft>(draftKey);
   const [baseItem] = useState(draft?.baseItem ?? item);
   const [contentId] = useState(() => item?.id ?? createId());
   const form = useForm({
@@ -80,5 +81,13 @@ export function useContentForm(courseId: string, item?: ContentItem): ContentFor
     navigateBack();
   }
 
-  return { form, contentId, draftKey, hasDraft: draft !== undefined, submit, discardDraft };
+  return {
+    form,
+    contentId,
+    draftKey,
+    hasDraft: draft !== undefined,
+    isDraftStored: isStored,
+    submit,
+    discardDraft,
+  };
 }

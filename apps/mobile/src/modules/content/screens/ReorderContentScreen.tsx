@@ -84,6 +84,8 @@ export function ReorderContentScreen(): ReactElement {
             )}
             customHandle
             dragActivationDelay={0}
+            // By default, a quick first movement cancels the drag in favour of scrolling.
+            dragActivationFailOffset={Infinity}
             activeItemScale={1.03}
             overDrag="vertical"
             rowGap={spacing.sm}

@@ -129,6 +129,8 @@ export function StopsField({ form }: { form: UseFormReturn<RouteFormValues> }): 
         keyExtractor={(key) => key}
         rowGap={spacing.sm}
         dragActivationDelay={0}
+        // By default, a quick first movement cancels the drag in favour of scrolling.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         overDrag="vertical"
         onOrderChange={() => haptics.playSelection()}
