@@ -101,7 +101,7 @@ export async function setUpQueue({ isOnline }: { isOnline: boolean }) {
   return { database, transport, queue, sendRequest, photos, getSentBodies };
 }
 
-export async function reconnect(queue: WriteQueue): Promise<void> {
+export async function reconnectQueue(queue: WriteQueue): Promise<void> {
   await queue.setOnline(true);
   await queue.flush();
 }

@@ -2,7 +2,7 @@ import {
   buildRenameWrite,
   createProblemError,
   openQueue,
-  reconnect,
+  reconnectQueue,
   setUpQueue,
 } from "@test/syncHarness";
 
@@ -15,7 +15,7 @@ async function setUpFailedWrite(error: ApiError, overrides: Partial<WriteDescrip
   const context = await setUpQueue({ isOnline: false });
   context.sendRequest.mockRejectedValueOnce(error);
   await context.queue.submit({ ...buildRenameWrite("a", "Mine"), ...overrides });
-  await reconnect(context.queue);
+  await reconnectQueue(context.queue);
   return { ...context, writeId: context.queue.writes[0]!.id };
 }
 const conflict = createProblemError(409, "version_conflict");

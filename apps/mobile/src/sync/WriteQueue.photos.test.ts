@@ -3,7 +3,7 @@ import {
   createNetworkError,
   createProblemError,
   openQueue,
-  reconnect,
+  reconnectQueue,
   setUpQueue,
 } from "@test/syncHarness";
 
@@ -35,7 +35,7 @@ test("after a restart the upload resumes at the failed photo and sends one reque
   const { queue, database, transport, photos, sendRequest } = await setUpFailedThirdPhoto();
   queue.stop();
 
-  await reconnect(await openQueue(database, transport));
+  await reconnectQueue(await openQueue(database, transport));
 
   const uploadedIds = photos.upload.mock.calls.map(([photo]) => photo.id);
   expect(uploadedIds).toEqual(["1", "2", "3", "3", "4", "5"]);

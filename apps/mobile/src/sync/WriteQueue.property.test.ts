@@ -94,7 +94,7 @@ async function runScenario(steps: Step[]) {
   let isOnline = true;
   await queue.setOnline(isOnline);
 
-  async function restart() {
+  async function restartApp() {
     queue.stop();
     queue = await openQueue(database, server, accountKey);
     await queue.setOnline(isOnline);
@@ -110,13 +110,13 @@ async function runScenario(steps: Step[]) {
     if (step.type === "editElsewhere") server.advanceVersion(step.recordId);
     if (step.type === "fault") server.faults.push(...Array<Fault>(step.count).fill(step.fault));
     if (step.type === "setOnline") await queue.setOnline((isOnline = step.isOnline));
-    if (step.type === "restart") await restart();
+    if (step.type === "restart") await restartApp();
     await jest.advanceTimersByTimeAsync(step.type === "wait" ? step.hours * HOUR_MS : 0);
   }
 
   server.faults.length = 0;
   isOnline = true;
-  await restart();
+  await restartApp();
   await queue.flush();
   return { server, queue, submittedNames };
 }

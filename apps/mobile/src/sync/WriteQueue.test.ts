@@ -5,7 +5,7 @@ import {
   createNetworkError,
   createProblemError,
   openQueue,
-  reconnect,
+  reconnectQueue,
   setUpQueue,
 } from "@test/syncHarness";
 
@@ -93,7 +93,7 @@ describe("retries", () => {
     await queue.submit(buildRenameWrite("a", "First"));
     await queue.setOnline(false);
 
-    await reconnect(queue);
+    await reconnectQueue(queue);
 
     expect(queue.writes).toEqual([]);
   });
@@ -127,7 +127,7 @@ describe("retries", () => {
     sendRequest.mockRejectedValueOnce(error);
     await queue.submit(buildRenameWrite("a", "First"));
 
-    await reconnect(queue);
+    await reconnectQueue(queue);
     await jest.advanceTimersByTimeAsync(60 * MINUTE_MS);
 
     expect(sendRequest).toHaveBeenCalledTimes(expectedRequestCount);
@@ -139,7 +139,7 @@ describe("retries", () => {
     await queue.submit(buildRenameWrite("a", "First"));
     queue.stop();
 
-    await reconnect(await openQueue(database, transport));
+    await reconnectQueue(await openQueue(database, transport));
 
     expect(sendRequest.mock.calls[1]).toEqual(sendRequest.mock.calls[0]);
   });
@@ -151,7 +151,7 @@ describe("order", () => {
     await queue.submit(buildRenameWrite("a", "First", "v0"));
     await queue.submit(buildRenameWrite("a", "Second", "v0"));
 
-    await reconnect(queue);
+    await reconnectQueue(queue);
 
     expect(getSentBodies()).toEqual([
       { name: "First", baseUpdatedAt: "v0" },
@@ -164,7 +164,7 @@ describe("order", () => {
     await queue.submit(buildCreateWrite("a", "First"));
     await queue.submit(buildDeleteWrite("a", ""));
 
-    await reconnect(queue);
+    await reconnectQueue(queue);
 
     expect(sendRequest.mock.calls[1][0].params.query).toEqual({ baseUpdatedAt: "v1" });
   });
@@ -176,7 +176,7 @@ describe("order", () => {
     await queue.submit(buildRenameWrite("a", "Second"));
     await queue.submit(buildRenameWrite("b", "Unrelated"));
 
-    await reconnect(queue);
+    await reconnectQueue(queue);
 
     expect(queue.writes).toMatchObject([
       { status: "failed", description: { body: { name: "First" } } },
@@ -207,7 +207,7 @@ describe("order", () => {
     await queue.submit(buildCreateWrite("a", "First"));
     await queue.submit({ ...buildCreateWrite("b", "Dependant"), body: { sectionId: "a" } });
 
-    await reconnect(queue);
+    await reconnectQueue(queue);
 
     expect(sendRequest).toHaveBeenCalledTimes(1);
   });
@@ -219,7 +219,7 @@ describe("accounts", () => {
     await queue.submit(buildRenameWrite("a", "First"));
 
     const otherQueue = await openQueue(database, transport, "tenant.user-b");
-    await reconnect(otherQueue);
+    await reconnectQueue(otherQueue);
 
     expect(otherQueue.writes).toEqual([]);
     expect(sendRequest).not.toHaveBeenCalled();
