@@ -270,3 +270,18 @@ async fn giving_a_lecturer_a_course_conflicts_with_an_older_edit_of_their_course
 
     response.assert_problem(409, "version_conflict");
 }
+
+#[sqlx::test(migrator = "crate::MIGRATOR")]
+async fn courses_of_one_lecturer_can_be_created_concurrently(pool: PgPool) {
+    let college = College::new(pool).await;
+    let faculty = college.create_user("faculty", "Meera Nair").await;
+
+    let requests = (0..8).map(|index| {
+        let course = json!({"code": format!("CS{index}"), "title": "Seminar", "facultyIds": [faculty.id], "sectionIds": []});
+        college.admin.post("/courses", course).into_future()
+    });
+
+    for response in futures_util::future::join_all(requests).await {
+        response.assert_status_success();
+    }
+}

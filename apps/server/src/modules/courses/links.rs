@@ -132,10 +132,11 @@ pub async fn replace_sections(
 }
 
 /// Fails unless every id is a faculty member of the tenant, and keeps their roles from changing meanwhile.
+/// Takes the lock that advancing their versions needs: upgrading a shared one later could deadlock.
 async fn require_faculty(connection: &mut PgConnection, tenant_id: Uuid, ids: &[Uuid]) -> ApiResult<()> {
     let users = sqlx::query!(
         r#"SELECT id, name, role AS "role: Role" FROM users
-           WHERE id = ANY($1) AND tenant_id = $2 AND deleted_at IS NULL FOR SHARE"#,
+           WHERE id = ANY($1) AND tenant_id = $2 AND deleted_at IS NULL ORDER BY id FOR NO KEY UPDATE"#,
         ids,
         tenant_id,
     )
